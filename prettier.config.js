@@ -1,0 +1,7 @@
+module.exports = {
+  printWidth: 100,
+  singleQuote: true,
+  bracketSameLine: true,
+  plugins: ['prettier-plugin-tailwindcss'],
+  tailwindFunctions: ['clsx'],
+};
