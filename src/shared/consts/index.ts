@@ -1,0 +1,3 @@
+export * from './denominations';
+export * from './limits';
+export * from './receiptPage';

@@ -1,0 +1,11 @@
+import type { Denomination } from './denomination';
+
+/** The Counter field that the software keyboard is open for, and the moves from it. */
+export interface TypingPosition {
+  /** Undefined in an amount field. */
+  denomination: Denomination | undefined;
+  nextDenomination: Denomination | undefined;
+  hasPrevious: boolean;
+  goToPrevious: () => void;
+  goToNext: () => void;
+}
