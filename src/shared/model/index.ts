@@ -1,0 +1,2 @@
+export * from './useAndroidBack';
+export * from './useShareFile';

@@ -1,0 +1,27 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { type ColorName, MAX_FONT_SCALE, type TextSize, type TextWeight } from '../../theme';
+
+export interface AppTextProps extends TextProps {
+  size?: TextSize;
+  weight?: TextWeight;
+  color?: ColorName;
+}
+
+export function AppText({
+  size = 'body',
+  weight = 'medium',
+  color = 'foreground',
+  className,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={clsx(`text-${size}`, `font-${weight}`, `text-${color}`, className)}
+      {...textProps}
+    />
+  );
+}
