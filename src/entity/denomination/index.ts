@@ -1,0 +1,16 @@
+export {
+  createCustomDenomination,
+  type DenominationGroup,
+  findByValue,
+  getCounterDenominations,
+  groupForCounter,
+  groupForSettings,
+  summarizeActiveCount,
+} from './lib/denominationList';
+export {
+  getDenominationsQuery,
+  updateCachedDenominations,
+  useDenominations,
+} from './model/denominationQueries';
+export { namedFaceSchema } from './model/denominationSchema';
+export { useDeleteDenomination, useSaveDenomination } from './model/denominationMutations';
