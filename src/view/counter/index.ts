@@ -1,0 +1,1 @@
+export { CounterPage } from './ui/CounterPage';

@@ -1,0 +1,2 @@
+export { RootStack } from './ui/RootStack';
+export { TabNavigator } from './ui/TabNavigator';

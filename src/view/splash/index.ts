@@ -1,0 +1,2 @@
+export { RenderErrorPage } from './ui/RenderErrorPage';
+export { StartupGate } from './ui/StartupGate';

@@ -1,0 +1,2 @@
+export { useFieldNavigation } from './model/useFieldNavigation';
+export { CounterForm } from './ui/CounterForm';

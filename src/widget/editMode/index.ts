@@ -1,0 +1,2 @@
+export { useEditExit } from './model/useEditExit';
+export { EditBanner } from './ui/EditBanner';

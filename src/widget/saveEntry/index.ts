@@ -1,0 +1,1 @@
+export { SaveEntryFlow } from './ui/SaveEntryFlow';

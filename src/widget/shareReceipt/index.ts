@@ -1,0 +1,2 @@
+export { useShareDraft } from './model/useShareDraft';
+export { useShareReceipt } from './model/useShareReceipt';

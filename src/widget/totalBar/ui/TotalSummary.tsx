@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useSettings } from '~/entity/settings';
+import {
+  compareWithExpected,
+  ExpectedRow,
+  formatPieceCounts,
+  type PanelAppearance,
+} from '~/entity/tally';
+import { formatRupees, useChangeAnnouncement } from '~/shared/lib';
+import { useScreenLayout } from '~/shared/theme';
+import type { Tally } from '~/shared/types';
+import { AmountText, AppText, SplitRow } from '~/shared/ui';
+
+interface TotalSummaryProps {
+  tally: Tally;
+  appearance: PanelAppearance;
+  isCompact: boolean;
+}
+
+export function TotalSummary({ tally, appearance, isCompact }: TotalSummaryProps): ReactElement {
+  const { labels } = useSettings();
+  const { isShort } = useScreenLayout();
+  const { textColor, mutedColor, amountColor } = appearance;
+  const amount = formatRupees(tally.tallyedTotal);
+  const comparison = compareWithExpected(tally);
+  // On a short screen, the keyboard and a whole bar would cover the focused row.
+  const hasDetails = !(isCompact && isShort);
+
+  useChangeAnnouncement(
+    `${labels.tallyed} ${amount}${comparison ? `. ${comparison.message}` : ''}`,
+  );
+
+  return (
+    <View role="summary" accessible>
+      {hasDetails && (
+        <SplitRow
+          leading={
+            <AppText size="small" color={mutedColor}>
+              {formatPieceCounts(tally)}
+            </AppText>
+          }>
+          <AppText size="small" color={mutedColor} className="text-right">
+            {labels.total}{' '}
+            <AmountText size="small" color={textColor}>
+              {formatRupees(tally.denomTotal)}
+            </AmountText>
+          </AppText>
+        </SplitRow>
+      )}
+      <SplitRow
+        leading={
+          <AppText weight="bold" color={textColor}>
+            {labels.tallyed}
+          </AppText>
+        }>
+        <AmountText
+          size={isCompact || isShort ? 'amount-compact' : 'amount'}
+          weight="extrabold"
+          color={amountColor}>
+          {amount}
+        </AmountText>
+      </SplitRow>
+      {hasDetails && (
+        <AppText size="caption" color={mutedColor} className="text-right">
+          {tally.amountWords}
+        </AppText>
+      )}
+      {hasDetails && comparison && (
+        <View className="mt-1.5">
+          <ExpectedRow comparison={comparison} labelColor={mutedColor} />
+        </View>
+      )}
+    </View>
+  );
+}
