@@ -1,0 +1,1 @@
+export { EntryDetailPage } from './ui/EntryDetailPage';

@@ -1,0 +1,2 @@
+export { EntryList } from './ui/EntryList';
+export { EntryListSkeleton } from './ui/EntryListSkeleton';

@@ -1,0 +1,2 @@
+export { EntrySummary } from './ui/EntrySummary';
+export { EntrySummarySkeleton } from './ui/EntrySummarySkeleton';
