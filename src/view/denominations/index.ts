@@ -1,0 +1,1 @@
+export { DenominationsPage } from './ui/DenominationsPage';

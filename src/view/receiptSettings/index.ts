@@ -1,0 +1,1 @@
+export { ReceiptSettingsPage } from './ui/ReceiptSettingsPage';

@@ -1,0 +1,2 @@
+export { CustomDenominationSheet } from './ui/CustomDenominationSheet';
+export { DeleteCustomDialog } from './ui/DeleteCustomDialog';

@@ -1,0 +1,1 @@
+export { DenominationList } from './ui/DenominationList';
