@@ -1,0 +1,1 @@
+export { BackupFlow } from './ui/BackupFlow';
