@@ -1,0 +1,1 @@
+export { DenominationsPage as default } from '~/view/denominations';

@@ -1,0 +1,1 @@
+export { ReceiptSettingsPage as default } from '~/view/receiptSettings';
