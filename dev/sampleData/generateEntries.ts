@@ -1,0 +1,26 @@
+import { SEED_DENOMINATIONS } from '~/shared/consts';
+import type { Entry } from '~/shared/types';
+
+import { buildEntry } from './buildEntry';
+
+const FIRST_SERIAL_NUMBER = 100;
+const INTERVAL_MS = 3 * 60 * 60 * 1000;
+const ACTIVE_IDS = SEED_DENOMINATIONS.filter((row) => row.isActive).map((row) => row.id);
+
+/** Returns `entryCount` deterministic entries of about ten lines, three hours apart. */
+export function generateEntries(entryCount: number): Entry[] {
+  const now = Date.now();
+
+  return Array.from({ length: entryCount }, (_, index) => {
+    const quantities = Object.fromEntries(
+      ACTIVE_IDS.map((id, idIndex) => [id, ((index + 3) * (idIndex + 7) * 31) % 211]),
+    );
+    const options = {
+      title: `${index % 2 === 0 ? 'Shift' : 'गल्ला'} ${entryCount - index}`,
+      countedAt: new Date(now - index * INTERVAL_MS).toISOString(),
+      description: index % 3 === 0 ? `Paid supplier invoice ${index} from the drawer.` : undefined,
+      quantities,
+    };
+    return buildEntry(options, FIRST_SERIAL_NUMBER + index);
+  });
+}

@@ -1,0 +1,3 @@
+import type { Services } from '~/shared/services';
+
+export type Scenario = (services: Services, argument: string) => Services;
