@@ -277,7 +277,7 @@ export const SCREEN_STATES: ScreenState[] = [
     name: 'denominations',
     scenario: 'sample',
     steps: [DENOMINATIONS, toggleSwitch('₹200 note')],
-    readyText: 'Removed 37',
+    readyText: 'Removed ₹200 × 37',
   },
   {
     name: 'denominations-no-custom',

@@ -45,10 +45,10 @@ export function useNumberInput(options: NumberInputOptions): NumberInputState {
     // Typing "12.5" must not give 125, so the keystrokes that follow a rejected one are ignored.
     if (isKeystroke && rejection?.isKeystroke) return;
 
-    // Editing "₹1,200" misplaces the field's own commas ("₹1,2005"). Pasted commas are validated.
-    const hasPastedSeparators = insertedText.length > 1 && /[, ]/.test(insertedText);
+    // Editing "₹1,200" misplaces the field's own separators ("₹1,2005"). Pasted ones are validated.
+    const hasPastedSeparators = insertedText.length > 1 && /[₹, ]/.test(insertedText);
     const result = parseWholeNumber(
-      hasPastedSeparators ? rawText : rawText.replace(/[, ]/g, ''),
+      hasPastedSeparators ? rawText : rawText.replace(/[₹, ]/g, ''),
       max,
     );
 

@@ -1,6 +1,6 @@
 import { useSaveDenomination } from '~/entity/denomination';
 import { draftActions } from '~/entity/draft';
-import { formatCount, formatFace } from '~/shared/lib';
+import { formatFace, formatFaceValue, groupDigits } from '~/shared/lib';
 import type { Denomination } from '~/shared/types';
 import { showErrorToast, showToast } from '~/shared/ui';
 
@@ -26,7 +26,9 @@ export function useDenominationSwitch(denomination: Denomination): DenominationS
     }
     const droppedQuantity = draftActions.dropQuantity(denomination.id);
     if (droppedQuantity > 0) {
-      showToast(`Removed ${formatCount(droppedQuantity, face)} from the counter`);
+      showToast(
+        `Removed ${formatFaceValue(denomination.value)} × ${groupDigits(droppedQuantity)} from the counter`,
+      );
     }
   }
 
