@@ -27,6 +27,7 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: light.primary,
   icon: './assets/icon.png',
   updates: { enabled: false },
   android: {

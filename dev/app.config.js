@@ -6,5 +6,5 @@ module.exports = {
   version,
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single' },
 };

@@ -4,6 +4,15 @@
   outline: none;
 }
 
+/* Tailwind's browser reset would override placeholderTextColor. */
+::placeholder {
+  color: var(--placeholderTextColor) !important;
+}
+
+::selection {
+  background: color-mix(in srgb, var(--color-primary) 30%, transparent);
+}
+
 .date-time-picker {
   padding: 12px;
   border: 1px dashed var(--color-border-strong);
@@ -83,7 +92,7 @@
 }
 
 /* Icons and badges, which have an inline colour, do not scale on a phone either. */
-.has-large-text div[dir='auto']:not([style*='color']) {
+.has-large-text :is(div, h1)[dir='auto']:not([style*='color']) {
   zoom: 1.5;
 }
 

@@ -27,10 +27,7 @@ for (const { name, width, height, insets, scenario } of DEVICES) {
           await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
           await page.clock.setSystemTime('2027-01-08T21:41:00+05:30');
 
-          await showState(page, {
-            ...state,
-            scenario: [state.scenario, scenario].filter(Boolean).join(),
-          });
+          await showState(page, state, scenario);
           await page.screenshot({ path: `screenshots/${name}-${colorScheme}/${state.name}.png` });
         });
       }

@@ -11,7 +11,10 @@ function getChromiumLaunchOptions() {
   if (!executablePath) {
     throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH and CHROMIUM_PATH is unset`);
   }
-  return { executablePath, args: ['--disable-quic', '--font-render-hinting=none'] };
+  return {
+    executablePath,
+    args: ['--disable-quic', '--font-render-hinting=none', '--enable-precise-memory-info'],
+  };
 }
 
 module.exports = { getChromiumLaunchOptions };

@@ -4,7 +4,7 @@ import type { RecordSet, StoredSettings } from '~/shared/services';
 import type { Denomination } from '~/shared/types';
 
 import type { Scenario } from './scenario';
-import { generateEntries } from '../sampleData/generateEntries';
+import { generateEntries, getGeneratedTimestamp } from '../sampleData/generateEntries';
 import { LARGEST_COUNT, LARGEST_ENTRY, LONGEST_LABELS, LONGEST_TITLE } from '../sampleData/limits';
 import { MEAL_COUPON, REFERENCE_COUNT, SAMPLE_ENTRIES } from '../sampleData/samples';
 
@@ -63,4 +63,17 @@ export const DATA_SCENARIOS: Record<string, Scenario> = {
   'no-rows': createDataScenario(() => ({ denominations: switchBuiltIns(false) })),
 
   entries: createDataScenario((entryCount) => ({ entries: generateEntries(Number(entryCount)) })),
+
+  // Starts History after that many generated entries, a depth that scrolling takes too long to reach.
+  'skip-entries': (services, entryCount) => {
+    const start = { countedAt: getGeneratedTimestamp(Number(entryCount)), createdAt: '', id: '' };
+    return {
+      ...services,
+      entries: {
+        ...services.entries,
+        listPage: (request) =>
+          services.entries.listPage({ ...request, cursor: request.cursor ?? start }),
+      },
+    };
+  },
 };

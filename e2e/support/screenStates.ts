@@ -233,8 +233,8 @@ export const SCREEN_STATES: ScreenState[] = [
   },
   {
     name: 'entry-not-found',
-    scenario: 'pending:database.open',
-    steps: [(page) => page.goto('/entry/missing')],
+    scenario: 'sample',
+    steps: [(page) => page.goto(page.url().replace('/?', '/entry/missing?'))],
     readyText: 'Count not found',
   },
   {
@@ -369,8 +369,9 @@ export const SCREEN_STATES: ScreenState[] = [
 /** Longer than the slowest transition, the toast's spring. */
 const ANIMATION_MS = 600;
 
-export async function showState(page: Page, { scenario, steps = [], readyText }: ScreenState) {
-  await openApp(page, scenario);
+export async function showState(page: Page, state: ScreenState, deviceScenario?: string) {
+  const { scenario, steps = [], readyText } = state;
+  await openApp(page, [scenario, deviceScenario].filter(Boolean).join());
   for (const runStep of steps) {
     await runStep(page);
   }

@@ -5,6 +5,8 @@ import { MAX_FONT_SCALE } from './typography';
 export const MAX_CONTENT_WIDTH = 560;
 
 const NARROW_WIDTH = 360;
+/** A 360-point phone keeps one-line rows up to Android's first larger text size, 1.15. */
+const NARROW_TEXT_WIDTH = 310;
 const SHORT_HEIGHT = 620;
 
 interface ScreenLayout {
@@ -26,7 +28,7 @@ export function useScreenLayout(): ScreenLayout {
   return {
     contentWidth,
     fontScale,
-    isNarrow: contentWidth / Math.max(fontScale, 1) < NARROW_WIDTH,
+    isNarrow: contentWidth < NARROW_WIDTH || contentWidth / fontScale < NARROW_TEXT_WIDTH,
     isShort: height / fontScale < SHORT_HEIGHT,
   };
 }

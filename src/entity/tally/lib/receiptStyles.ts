@@ -26,18 +26,19 @@ export const RECEIPT_STYLES = `
 
   header.row { align-items: flex-end; padding-bottom: 14px; border-bottom: 3px solid ${primary}; }
   .business { color: ${primary}; font-size: 16px; font-weight: 700; }
-  h1 { font-size: 28px; line-height: 1.25; }
+  h1 { font-size: 26px; line-height: 1.25; }
   h2 { font-size: 12px; }
 
   table { width: 100%; margin-top: 16px; border-collapse: collapse; }
-  th, td { padding: 6px 10px; text-align: left; border-bottom: 1px solid ${border}; }
+  th, td { padding: 3px 10px; text-align: left; border-bottom: 1px solid ${border}; }
   th { border-bottom: 1.5px solid ${foreground}; }
+  td .muted { margin-left: 8px; }
   th.figure { width: 26%; }
   tr, section { break-inside: avoid; }
   .subtotal { background: ${surface}; font-weight: 700; break-before: avoid; }
 
   .totals { padding-top: 12px; }
-  .summary { width: 56%; margin-left: auto; padding: 6px 10px; border-bottom: 1px solid ${border}; }
+  .summary { width: 56%; margin-left: auto; padding: 3px 10px; border-bottom: 1px solid ${border}; }
   .tallyed { margin: 14px 0 6px; padding: 12px 18px; border: 1.5px solid ${primary}; border-radius: 10px; }
   .tallyed b { font-size: 18px; }
   .tallyed b.figure { font-size: 28px; }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
 
@@ -17,9 +18,11 @@ const EMPTY_STATES: Record<AmountFieldId, { emptyValue: 0 | null; placeholder: s
   expectedAmount: { emptyValue: null, placeholder: 'Not set' },
 };
 
+/** "₹9,99,99,999", the caret and the padding, at font scale 1. */
+const INPUT_WIDTH = 132;
+
 const INPUT_STYLE: TextStyle = {
-  flex: 1,
-  minWidth: 0,
+  flexGrow: 1,
   paddingHorizontal: 10,
   textAlign: 'right',
   fontSize: getFontSize('body'),
@@ -36,7 +39,7 @@ export const AmountRow = memo(function AmountRow({
   ...content
 }: AmountRowProps): ReactElement {
   const { emptyValue, placeholder } = EMPTY_STATES[fieldId];
-  const { isNarrow } = useScreenLayout();
+  const { isNarrow, fontScale } = useScreenLayout();
   const amount = useDraftStore((state) => selectActiveCount(state)[fieldId]);
   const { isFocused, inputProps } = useCounterField(fieldId, registry);
   const isEmpty = amount === emptyValue;
@@ -50,12 +53,18 @@ export const AmountRow = memo(function AmountRow({
   return (
     <RowFrame isFocused={isFocused} rejectionMessage={inputState.rejectionMessage}>
       <RowContent {...content} />
-      <InputFrame isFocused={isFocused} className={isNarrow ? 'w-full' : 'w-[41%]'}>
+      <InputFrame isFocused={isFocused} className={clsx(isNarrow && 'w-full')}>
         <NumberInput
           label={`${content.title} amount`}
           state={inputState}
           placeholder={placeholder}
-          style={[INPUT_STYLE, { fontFamily: getFontFamily(isEmpty ? 'medium' : 'bold') }]}
+          style={[
+            INPUT_STYLE,
+            {
+              width: INPUT_WIDTH * fontScale,
+              fontFamily: getFontFamily(isEmpty ? 'medium' : 'bold'),
+            },
+          ]}
           {...inputProps}
         />
       </InputFrame>

@@ -22,7 +22,7 @@ export function EditBanner({ title, onCancel }: EditBannerProps): ReactElement {
         <AppText size="caption" color="warning">
           Editing
         </AppText>
-        <AppText weight="bold" color="warning" numberOfLines={1}>
+        <AppText weight="bold" color="warning" numberOfLines={2}>
           {title}
         </AppText>
       </View>
