@@ -1,12 +1,12 @@
 import type { Services } from '~/shared/services';
 import type { Count, Denomination, Entry } from '~/shared/types';
 
-import { buildCount, createUuid, DATE_LOCALE } from '../fixtures/entries';
 import { createFakeDatabase } from './fakeDatabase';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeKeyboard } from './fakeKeyboard';
 import { createFakeSettings } from './fakeSettings';
+import { buildCount, createUuid, DATE_LOCALE } from '../fixtures/entries';
 
 export const PDF_URI = 'file:///cache/receipt.pdf';
 

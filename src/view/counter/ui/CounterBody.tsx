@@ -13,6 +13,7 @@ import { TotalBar } from '~/widget/totalBar';
 
 /** Room below the caret for the rest of the row, a second line and an error, at font scale 1. */
 const ROW_CLEARANCE = 52;
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 28 };
 /** Rows scroll behind the bar's rounded corners. */
 const BAR_STYLE = { marginTop: -20 };
 
@@ -43,6 +44,7 @@ export function CounterBody({ denominations, onEntryUpdated }: CounterBodyProps)
         bottomOffset={barHeight + ROW_CLEARANCE * fontScale}
         // The keyboard covers the tab bar before it covers any of the list.
         extraKeyboardSpace={-tabBarHeight}
+        contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={keyboard.dismiss}>
         <CounterForm denominations={denominations} registry={registry} />

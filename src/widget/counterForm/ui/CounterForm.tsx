@@ -1,5 +1,4 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Fragment, memo, type ReactElement } from 'react';
 
 import { groupForCounter } from '~/entity/denomination';
 import { useSettings } from '~/entity/settings';
@@ -24,48 +23,40 @@ export const CounterForm = memo(function CounterForm({
   const { labels } = useSettings();
 
   return (
-    <View className="gap-1.5 px-4 pb-9">
+    <>
       {groupForCounter(denominations).map((group) => (
-        <View key={group.title}>
+        <Fragment key={group.title}>
           <GroupHeader {...group} />
-          <View className="gap-1.5">
-            {group.denominations.map((row) => (
-              <DenominationRow key={row.id} denomination={row} registry={registry} />
-            ))}
-          </View>
-        </View>
+          {group.denominations.map((row) => (
+            <DenominationRow key={row.id} denomination={row} registry={registry} />
+          ))}
+        </Fragment>
       ))}
 
-      <View>
-        <SectionHeader title="Adjustments" />
-        <View className="gap-1.5">
-          <AmountRow
-            fieldId="plusAmount"
-            icon="add-outline"
-            title={labels.plus}
-            summary={`Added to ${labels.total}`}
-            registry={registry}
-          />
-          <AmountRow
-            fieldId="minusAmount"
-            icon="remove-outline"
-            title={labels.minus}
-            summary={`Taken off ${labels.total}`}
-            registry={registry}
-          />
-        </View>
-      </View>
+      <SectionHeader title="Adjustments" />
+      <AmountRow
+        fieldId="plusAmount"
+        icon="add-outline"
+        title={labels.plus}
+        summary={`Added to ${labels.total}`}
+        registry={registry}
+      />
+      <AmountRow
+        fieldId="minusAmount"
+        icon="remove-outline"
+        title={labels.minus}
+        summary={`Taken off ${labels.total}`}
+        registry={registry}
+      />
 
-      <View>
-        <SectionHeader title="Check against your books" />
-        <AmountRow
-          fieldId="expectedAmount"
-          icon="book-outline"
-          title="Expected"
-          summary="Optional"
-          registry={registry}
-        />
-      </View>
-    </View>
+      <SectionHeader title="Check against your books" />
+      <AmountRow
+        fieldId="expectedAmount"
+        icon="book-outline"
+        title="Expected"
+        summary="Optional"
+        registry={registry}
+      />
+    </>
   );
 });

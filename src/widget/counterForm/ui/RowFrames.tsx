@@ -14,10 +14,13 @@ interface RowFrameProps {
 export function RowFrame({ isFocused, rejectionMessage, children }: RowFrameProps): ReactElement {
   return (
     <View
-      className={clsx('rounded-card px-2 py-[7px]', isFocused ? 'bg-primary-soft' : 'bg-surface')}>
-      <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">{children}</View>
+      className={clsx(
+        'mb-1.5 flex-row flex-wrap items-center gap-x-2.5 gap-y-1 rounded-card px-2 py-[7px]',
+        isFocused ? 'bg-primary-soft' : 'bg-surface',
+      )}>
+      {children}
       {rejectionMessage !== undefined && (
-        <View className="pt-1">
+        <View className="w-full">
           <InlineError message={rejectionMessage} />
         </View>
       )}

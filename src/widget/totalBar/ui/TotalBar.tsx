@@ -21,9 +21,11 @@ interface TotalBarProps {
 
 export function TotalBar(props: TotalBarProps): ReactElement {
   const { denominations, typingPosition, shareAction, onSave } = props;
-  const tally = calculateTally(denominations, useDraftStore(selectActiveCount));
+  // Only TotalSummary subscribes to the figures, so a keystroke does not re-render the buttons.
+  const appearance = useDraftStore((state) =>
+    getPanelAppearance(calculateTally(denominations, selectActiveCount(state)).tallyedTotal),
+  );
   const canSave = useDraftStore(selectCanSave);
-  const appearance = getPanelAppearance(tally.tallyedTotal);
   const isCompact = typingPosition !== null;
 
   const saveButton = (
@@ -44,7 +46,7 @@ export function TotalBar(props: TotalBarProps): ReactElement {
         appearance.className,
         isCompact ? 'rounded-t-panel pb-2 pt-2.5' : 'mx-2 mb-2 rounded-panel py-3',
       )}>
-      <TotalSummary tally={tally} appearance={appearance} isCompact={isCompact} />
+      <TotalSummary denominations={denominations} appearance={appearance} isCompact={isCompact} />
       <View className="flex-row gap-2">
         {typingPosition ? (
           <TypingToolbar

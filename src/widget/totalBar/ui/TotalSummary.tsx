@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { selectActiveCount, useDraftStore } from '~/entity/draft';
 import { useSettings } from '~/entity/settings';
 import {
+  calculateTally,
   compareWithExpected,
   ExpectedRow,
   formatPieceCounts,
@@ -10,16 +12,18 @@ import {
 } from '~/entity/tally';
 import { formatRupees, useChangeAnnouncement } from '~/shared/lib';
 import { useScreenLayout } from '~/shared/theme';
-import type { Tally } from '~/shared/types';
+import type { Denomination } from '~/shared/types';
 import { AmountText, AppText, SplitRow } from '~/shared/ui';
 
 interface TotalSummaryProps {
-  tally: Tally;
+  denominations: Denomination[];
   appearance: PanelAppearance;
   isCompact: boolean;
 }
 
-export function TotalSummary({ tally, appearance, isCompact }: TotalSummaryProps): ReactElement {
+export function TotalSummary(props: TotalSummaryProps): ReactElement {
+  const { denominations, appearance, isCompact } = props;
+  const tally = calculateTally(denominations, useDraftStore(selectActiveCount));
   const { labels } = useSettings();
   const { isShort } = useScreenLayout();
   const { textColor, mutedColor, amountColor } = appearance;
