@@ -28,6 +28,7 @@ describe('readBackup', () => {
   it.each([
     ['a byte-order mark', `\ufeff${TEXT}`],
     ['CRLF and tabs', JSON.stringify(BACKUP, null, '\t').replaceAll('\n', '\r\n')],
+    ['a local time offset', TEXT.replace('2027-01-07T08:35:00.000Z', '2027-01-07T14:05:00+05:30')],
     ['another key order', JSON.stringify(BACKUP, reverseKeys)],
   ])('reads the same backup with %s', async (_name, text) => {
     expect(await parseText(text)).toEqual(await parseText(TEXT));
