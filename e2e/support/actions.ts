@@ -4,7 +4,7 @@ export async function openApp(page: Page, scenario?: string) {
   await page.goto(scenario ? `/?scenario=${scenario}` : '/');
 }
 
-export function getButton(page: Page, name: string | RegExp) {
+function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last();
 }
 

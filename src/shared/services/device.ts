@@ -12,7 +12,7 @@ export interface SharingService {
   shareFile: (uri: string, type: SharedFileType) => Promise<void>;
 }
 
-export interface OutputFile {
+interface OutputFile {
   uri: string;
   appendText: (text: string) => void;
   getByteCount: () => number;

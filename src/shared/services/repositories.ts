@@ -14,7 +14,7 @@ export interface RecordSet {
   denominations: Denomination[];
 }
 
-export interface DatabaseService {
+interface DatabaseService {
   /** Opens, migrates and seeds the database. It can be called again after success or failure. */
   open: () => Promise<void>;
   /** Inserts `records` in one transaction, replacing stored records that have the same id. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { completeDenominations } from '~/entity/denomination/lib/denominationList';
 import { DEFAULT_SETTINGS } from '~/entity/settings';
