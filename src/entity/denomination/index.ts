@@ -5,7 +5,7 @@ export {
   getCounterDenominations,
   groupForCounter,
   groupForSettings,
-  summarizeActiveCount,
+  summarizeSwitches,
 } from './lib/denominationList';
 export {
   getDenominationsQuery,

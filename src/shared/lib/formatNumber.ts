@@ -10,6 +10,6 @@ export function formatRupees(amount: number): string {
 }
 
 /** Returns, for example, "1 note" or "1,200 notes". `noun` must have a regular plural. */
-export function formatCount(count: number, noun: string): string {
+export function formatPlural(count: number, noun: string): string {
   return `${groupDigits(count)} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -1,8 +1,8 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 
-/** A query that is loaded at startup and never evicted, so that reading it never suspends. */
-export interface ResidentQuery<Data> {
+/** The options of a query that is loaded at startup and never evicted, so it never suspends. */
+export interface PreloadedQueryOptions<Data> {
   queryKey: string[];
   queryFn: () => Promise<Data>;
   gcTime: number;

@@ -1,6 +1,6 @@
 import type { Denomination } from './denomination';
 
-/** The Counter field that the software keyboard is open for, and the moves from it. */
+/** The Counter field that the software keyboard is open for, and its focus navigation. */
 export interface TypingPosition {
   /** Undefined in an amount field. */
   denomination: Denomination | undefined;

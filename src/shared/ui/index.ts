@@ -14,7 +14,7 @@ export * from './feedback/StatusView';
 export * from './fields/FieldFrame';
 export * from './fields/NumberInput';
 export * from './fields/TextField';
-export * from './fields/useInputAppearance';
+export * from './fields/useSharedInputProps';
 export * from './fields/useNumberInput';
 export * from './layout/Footer';
 export * from './layout/FormScreen';

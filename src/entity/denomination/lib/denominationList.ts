@@ -69,6 +69,6 @@ export function groupForSettings(rows: Denomination[]): DenominationGroup[] {
 }
 
 /** Returns, for example, "5 of 8 on". */
-export function summarizeActiveCount(rows: Denomination[]): string {
+export function summarizeSwitches(rows: Denomination[]): string {
   return `${rows.filter((row) => row.isActive).length} of ${rows.length} on`;
 }

@@ -1,6 +1,10 @@
 import { type QueryClient, useSuspenseQuery } from '@tanstack/react-query';
 
-import { type DenominationRepository, type ResidentQuery, useServices } from '~/shared/services';
+import {
+  type DenominationRepository,
+  type PreloadedQueryOptions,
+  useServices,
+} from '~/shared/services';
 import type { Denomination } from '~/shared/types';
 
 import { completeDenominations } from '../lib/denominationList';
@@ -9,7 +13,7 @@ const QUERY_KEY = ['denominations'];
 
 export function getDenominationsQuery(
   repository: DenominationRepository,
-): ResidentQuery<Denomination[]> {
+): PreloadedQueryOptions<Denomination[]> {
   return {
     queryKey: QUERY_KEY,
     queryFn: async () => completeDenominations(await repository.listAll()),

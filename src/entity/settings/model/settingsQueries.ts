@@ -5,7 +5,11 @@ import {
   useSuspenseQuery,
 } from '@tanstack/react-query';
 
-import { type ResidentQuery, type SettingsRepository, useServices } from '~/shared/services';
+import {
+  type PreloadedQueryOptions,
+  type SettingsRepository,
+  useServices,
+} from '~/shared/services';
 import type { Settings } from '~/shared/types';
 
 import { DEFAULT_SETTINGS, storedSettingsSchema } from './settingsSchema';
@@ -24,7 +28,7 @@ async function loadSettings(repository: SettingsRepository): Promise<Settings> {
   return storedSettingsSchema.parse({ labels, historySort, receipt });
 }
 
-export function getSettingsQuery(repository: SettingsRepository): ResidentQuery<Settings> {
+export function getSettingsQuery(repository: SettingsRepository): PreloadedQueryOptions<Settings> {
   return { queryKey: QUERY_KEY, queryFn: () => loadSettings(repository), gcTime: Infinity };
 }
 

@@ -1,4 +1,4 @@
-import { type DateFormatter, formatCount } from '~/shared/lib';
+import { type DateFormatter, formatPlural } from '~/shared/lib';
 import type { Tally, TallyLine } from '~/shared/types';
 
 import { getKindSuffix } from './getKindSuffix';
@@ -7,7 +7,7 @@ const NO_BREAK_SPACE = '\u00a0';
 
 /** Returns, for example, "259 notes · 1 coin". */
 export function formatPieceCounts({ notesCount, coinsCount }: Tally): string {
-  return `${formatCount(notesCount, 'note')} · ${formatCount(coinsCount, 'coin')}`;
+  return `${formatPlural(notesCount, 'note')} · ${formatPlural(coinsCount, 'coin')}`;
 }
 
 /** Returns, for example, "500 × 12, 100 × 30". The text can wrap only after a comma. */

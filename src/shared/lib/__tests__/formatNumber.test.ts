@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { formatCount, formatRupees } from '../formatNumber';
+import { formatPlural, formatRupees } from '../formatNumber';
 
 describe('formatRupees', () => {
   it.each([
@@ -29,12 +29,12 @@ describe('formatRupees', () => {
   });
 });
 
-describe('formatCount', () => {
+describe('formatPlural', () => {
   it.each([
     [0, '0 notes'],
     [1, '1 note'],
     [1200, '1,200 notes'],
   ])('formats %i as %s', (count, expected) => {
-    expect(formatCount(count, 'note')).toBe(expected);
+    expect(formatPlural(count, 'note')).toBe(expected);
   });
 });

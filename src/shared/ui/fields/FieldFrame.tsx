@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { InlineError } from '../feedback/InlineError';
 import { AppText } from '../text/AppText';
 
-/** The idle padding equals the extra border width of the other states, so content stays put. */
+/** The idle padding equals the extra border width of the other states, to avoid a layout shift. */
 const BORDER_CLASS_NAMES = {
   idle: 'border border-border-strong p-px',
   focused: 'border-2 border-primary',

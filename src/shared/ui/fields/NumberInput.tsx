@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react'
 import { type FocusEvent, Platform, type TextInput, type TextInputProps } from 'react-native';
 import MaskInput, { type MaskArray } from 'react-native-mask-input';
 
-import { useInputAppearance } from './useInputAppearance';
+import { useSharedInputProps } from './useSharedInputProps';
 import type { NumberInputState } from './useNumberInput';
 import { TABULAR_FIGURES, useThemeColors } from '../../theme';
 
@@ -23,7 +23,7 @@ interface NumberInputProps extends Pick<
 export function NumberInput(props: NumberInputProps): ReactElement {
   const { ref, label, state, style, onFocus, ...inputProps } = props;
   const inputRef = useRef<TextInput>(null);
-  const appearance = useInputAppearance();
+  const appearance = useSharedInputProps();
   const colors = useThemeColors();
   // On iOS a return key type adds a native toolbar above the number pad.
   const hasNextKey = Platform.OS === 'android' && inputProps.onSubmitEditing !== undefined;

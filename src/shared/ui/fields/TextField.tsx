@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { FieldFrame } from './FieldFrame';
-import { useInputAppearance } from './useInputAppearance';
+import { useSharedInputProps } from './useSharedInputProps';
 import { countCharacters } from '../../lib';
 import { AppText } from '../text/AppText';
 
@@ -26,7 +26,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const appearance = useInputAppearance();
+  const appearance = useSharedInputProps();
   const length = countCharacters(inputProps.value);
 
   return (

@@ -10,7 +10,7 @@ import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
 import { DiscardDialog, useDiscardPrompt } from '../overlay/DiscardDialog';
 
-/** Room below the caret for the rest of the field and its error. */
+/** The offset below the caret for the rest of the field and its error. */
 const FIELD_CLEARANCE = 52;
 
 interface FormScreenProps {

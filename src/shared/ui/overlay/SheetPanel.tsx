@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
 
 interface SheetPanelProps {
   title: string;
-  /** Shown above the fields, except when the keyboard needs the room. */
+  /** Shown above the fields, except while the keyboard is visible. */
   preview: ReactNode;
   onClose: () => void;
   actions: ReactNode;

@@ -11,7 +11,7 @@ import { SaveEntryFlow } from '~/widget/saveEntry';
 import { useShareDraft } from '~/widget/shareReceipt';
 import { TotalBar } from '~/widget/totalBar';
 
-/** Room below the caret for the rest of the row, a second line and an error, at font scale 1. */
+/** The offset below the caret for the rest of the row, a second line and an error, at font scale 1. */
 const ROW_CLEARANCE = 52;
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 28 };
 /** Rows scroll behind the bar's rounded corners. */

@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { MAX_DESCRIPTION_LENGTH } from '~/shared/consts';
 import { useAndroidBack } from '~/shared/model';
-import { Icon, IconButton, useInputAppearance } from '~/shared/ui';
+import { Icon, IconButton, useSharedInputProps } from '~/shared/ui';
 
 interface SearchHeaderProps {
   text: string;
@@ -13,7 +13,7 @@ interface SearchHeaderProps {
 }
 
 export function SearchHeader({ text, onChangeText, onClose }: SearchHeaderProps): ReactElement {
-  const appearance = useInputAppearance();
+  const appearance = useSharedInputProps();
   useAndroidBack(onClose);
 
   return (

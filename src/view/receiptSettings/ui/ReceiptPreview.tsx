@@ -7,7 +7,7 @@ import { AppText, SectionHeader, SkeletonBar } from '~/shared/ui';
 
 const ROW_WIDTHS = ['w-14', 'w-10', 'w-12'];
 
-/** A sketch of the PDF that shows where each setting appears. */
+/** A wireframe of the PDF that shows where each setting appears. */
 export function ReceiptPreview({ businessName, hasSignatureLines }: ReceiptSettings): ReactElement {
   return (
     <View>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { summarizeActiveCount, useDenominations } from '~/entity/denomination';
+import { summarizeSwitches, useDenominations } from '~/entity/denomination';
 import { summarizeEntryCount, useEntryCount } from '~/entity/entry';
 import { LABEL_KEYS, useSettings } from '~/entity/settings';
 import { useServices } from '~/shared/services';
@@ -24,7 +24,7 @@ export function SettingsPage(): ReactElement {
           <LinkRow
             icon="cash-outline"
             title="Denominations"
-            summary={summarizeActiveCount(denominations)}
+            summary={summarizeSwitches(denominations)}
             onPress={() => router.navigate('/denominations')}
           />
           <LinkRow

@@ -8,7 +8,7 @@ import { Logo, Screen, StatusView } from '~/shared/ui';
 import { useBundledFonts } from '../model/useBundledFonts';
 import { useStartup } from '../model/useStartup';
 
-/** Equals the image width of the native splash, so that the handover is invisible. */
+/** Equals the image width of the native splash, so that the transition is invisible. */
 const LOGO_SIZE = 88;
 
 function StartedApp({ children }: PropsWithChildren): ReactNode {

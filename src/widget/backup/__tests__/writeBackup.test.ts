@@ -75,7 +75,7 @@ describe('writeBackup', () => {
     expect(JSON.parse(await createBackupText(entries)).entries).toEqual(entries);
   });
 
-  it('has room for 30,000 full entries', async () => {
+  it('stays under the size limit with 30,000 full entries', async () => {
     const label = 'क'.repeat(20);
     const fullEntry = buildEntry({
       title: 'क'.repeat(60),

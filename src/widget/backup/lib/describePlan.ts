@@ -1,4 +1,4 @@
-import { formatCount, formatFace } from '~/shared/lib';
+import { formatPlural, formatFace } from '~/shared/lib';
 import type { Denomination } from '~/shared/types';
 import type { RowContentProps } from '~/shared/ui';
 
@@ -20,22 +20,22 @@ export function describePlan(plan: RestorePlan): RowContentProps[] {
   const rows: (RowContentProps | false)[] = [
     addedEntries.length > 0 && {
       icon: 'add-outline',
-      title: `Add ${formatCount(addedEntries.length, 'count')}`,
+      title: `Add ${formatPlural(addedEntries.length, 'count')}`,
       summary: 'Not on this phone yet',
     },
     updatedEntries.length > 0 && {
       icon: 'create-outline',
-      title: `Update ${formatCount(updatedEntries.length, 'count')}`,
+      title: `Update ${formatPlural(updatedEntries.length, 'count')}`,
       summary: 'The backup has a later edit',
     },
     addedRows.length > 0 && {
       icon: 'pricetag-outline',
-      title: `Add ${formatCount(addedRows.length, 'custom denomination')}`,
+      title: `Add ${formatPlural(addedRows.length, 'custom denomination')}`,
       summary: addedRows.map(formatFace).join(', '),
     },
     switchedRows.length > 0 && {
       icon: 'toggle-outline',
-      title: `Switch ${formatCount(switchedRows.length, 'denomination')}`,
+      title: `Switch ${formatPlural(switchedRows.length, 'denomination')}`,
       summary: switchedRows.map(describeSwitch).join(', '),
     },
     settingNames.length > 0 && {

@@ -1,6 +1,6 @@
 import { useDenominations } from '~/entity/denomination';
 import { useSettings } from '~/entity/settings';
-import { formatCount } from '~/shared/lib';
+import { formatPlural } from '~/shared/lib';
 import { useShareFile } from '~/shared/model';
 import { useServices } from '~/shared/services';
 
@@ -30,7 +30,7 @@ export function useExportTasks(): ExportTasks {
         return {
           type: 'success',
           title: 'Backup file created',
-          message: `${file.name} holds ${formatCount(file.entryCount, 'count')} and your settings. Check that it reached somewhere safe, outside this phone.`,
+          message: `${file.name} holds ${formatPlural(file.entryCount, 'count')} and your settings. Check that it reached somewhere safe, outside this phone.`,
         };
       },
     },
@@ -44,7 +44,7 @@ export function useExportTasks(): ExportTasks {
         return {
           type: 'success',
           title: 'CSV file created',
-          message: `${file.name} lists ${formatCount(file.entryCount, 'count')}. It is for spreadsheets and cannot be restored.`,
+          message: `${file.name} lists ${formatPlural(file.entryCount, 'count')}. It is for spreadsheets and cannot be restored.`,
         };
       },
     },

@@ -4,7 +4,7 @@ import { updateCachedDenominations, useDenominations } from '~/entity/denominati
 import { useDraftStore } from '~/entity/draft';
 import { invalidateEntries } from '~/entity/entry';
 import { useSaveSettings, useSettings } from '~/entity/settings';
-import { formatCount, type ProgressListener } from '~/shared/lib';
+import { formatPlural, type ProgressListener } from '~/shared/lib';
 import { useServices } from '~/shared/services';
 
 import type { BackupStep, Task } from './useTaskRunner';
@@ -68,7 +68,7 @@ export function useRestoreTasks(): RestoreTasks {
     return {
       type: 'success',
       title: 'Backup restored',
-      message: `${formatCount(plan.addedEntries.length, 'count')} added and ${formatCount(plan.updatedEntries.length, 'count')} updated. Nothing was deleted.`,
+      message: `${formatPlural(plan.addedEntries.length, 'count')} added and ${formatPlural(plan.updatedEntries.length, 'count')} updated. Nothing was deleted.`,
     };
   }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { MAX_CUSTOM_DENOMINATIONS } from '~/shared/consts';
-import { formatCount, useAnnouncement } from '~/shared/lib';
+import { formatPlural, useAnnouncement } from '~/shared/lib';
 import { useDateFormatter } from '~/shared/services';
 import { Button, Footer, InfoRow, ListSection, Notice } from '~/shared/ui';
 
@@ -45,14 +45,14 @@ export function RestorePreview({
             title="Delete nothing"
             summary={
               plan.unchangedEntryCount > 0
-                ? `This phone already has ${formatCount(plan.unchangedEntryCount, 'count')} from this backup`
+                ? `This phone already has ${formatPlural(plan.unchangedEntryCount, 'count')} from this backup`
                 : 'Everything on this phone is kept'
             }
           />
         </ListSection>
         {plan.overLimitCount > 0 && (
           <Notice
-            message={`${formatCount(plan.overLimitCount, 'custom denomination')} will not be added, because the limit is ${MAX_CUSTOM_DENOMINATIONS}. Saved counts are restored in full.`}
+            message={`${formatPlural(plan.overLimitCount, 'custom denomination')} will not be added, because the limit is ${MAX_CUSTOM_DENOMINATIONS}. Saved counts are restored in full.`}
           />
         )}
       </ScrollView>

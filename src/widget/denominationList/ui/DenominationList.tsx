@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
-import { groupForSettings, summarizeActiveCount, useDenominations } from '~/entity/denomination';
+import { groupForSettings, summarizeSwitches, useDenominations } from '~/entity/denomination';
 import { InfoRow, ListSection } from '~/shared/ui';
 
 import { CustomRow, type CustomRowActions } from './CustomRow';
@@ -19,7 +19,7 @@ export function DenominationList({ ref, ...actions }: DenominationListProps): Re
   return (
     <ScrollView ref={ref} contentContainerClassName="gap-2.5 px-4 pb-2">
       {groupForSettings(rows).map(({ title, denominations }) => (
-        <ListSection key={title} title={title} detail={summarizeActiveCount(denominations)}>
+        <ListSection key={title} title={title} detail={summarizeSwitches(denominations)}>
           {denominations.map((row) => (
             <DenominationSwitch key={row.id} denomination={row} />
           ))}
@@ -27,7 +27,7 @@ export function DenominationList({ ref, ...actions }: DenominationListProps): Re
       ))}
       <ListSection
         title="Custom"
-        detail={hasCustomRows ? summarizeActiveCount(customRows) : undefined}>
+        detail={hasCustomRows ? summarizeSwitches(customRows) : undefined}>
         {customRows.map((row) => (
           <CustomRow key={row.id} denomination={row} {...actions} />
         ))}

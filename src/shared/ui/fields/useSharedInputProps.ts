@@ -6,7 +6,7 @@ import { MAX_FONT_SCALE, useThemeColors } from '../../theme';
 const HIGHLIGHT_ALPHA = '4D';
 
 /** Returns the colour and scaling props that every text input shares. */
-export function useInputAppearance(): TextInputProps {
+export function useSharedInputProps(): TextInputProps {
   const colors = useThemeColors();
   return {
     maxFontSizeMultiplier: MAX_FONT_SCALE,
