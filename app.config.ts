@@ -51,6 +51,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // The interface is English, so it is not mirrored on a phone set to Urdu.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       {

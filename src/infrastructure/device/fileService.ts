@@ -1,9 +1,19 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 import type { FileService } from '~/shared/services';
 
 import { deleteExpiredFiles, getExportFile } from './cache';
+
+/** Not File.write with `append`: on a full iPhone, that raises an uncatchable native exception. */
+function appendText(file: File, text: string): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
+}
 
 export const fileService: FileService = {
   createFile: (fileName) => {
@@ -11,7 +21,7 @@ export const fileService: FileService = {
     file.create({ overwrite: true });
     return {
       uri: file.uri,
-      appendText: (text) => file.write(text, { append: true }),
+      appendText: (text) => appendText(file, text),
       getByteCount: () => file.size,
     };
   },

@@ -35,6 +35,16 @@ describe('database migrations', () => {
     expect(await entries.findById(MORNING_SHIFT.id)).toEqual(MORNING_SHIFT);
   });
 
+  it('keeps an expected amount stored by version 2', async () => {
+    const sqlite = await createDatabaseAtVersion(2);
+    await sqlite.database.execAsync('UPDATE entries SET expected_amount = 6200');
+    const { database, entries } = sqlite.createServices();
+
+    await database.open();
+
+    expect(await entries.findById(MORNING_SHIFT.id)).toMatchObject({ expectedAmount: 6200 });
+  });
+
   it('seeds only on the first launch', async () => {
     const { denominations, sqlite } = await openSqliteServices();
     await denominations.delete('note-75');
