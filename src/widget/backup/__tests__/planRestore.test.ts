@@ -81,6 +81,15 @@ describe('planRestore', () => {
     expect(plan.switchedRows).toEqual([]);
   });
 
+  it('reports a custom value that is present with the other kind', () => {
+    const plan = createPlan(
+      { denominations: [buildCustom(7, { kind: 'coin' })] },
+      { denominations: [buildCustom(7)] },
+    );
+
+    expect(plan).toMatchObject({ addedRows: [], skippedRowCount: 1 });
+  });
+
   it('adds each missing custom value once', () => {
     const denominations = [
       buildCustom(500, { kind: 'coin' }),

@@ -1,4 +1,4 @@
-import { formatPlural, formatFace } from '~/shared/lib';
+import { formatFace, formatPlural } from '~/shared/lib';
 import type { Denomination } from '~/shared/types';
 import type { RowContentProps } from '~/shared/ui';
 

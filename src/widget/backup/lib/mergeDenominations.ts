@@ -8,15 +8,17 @@ import type { BackupDenomination } from './backupFormat';
 export interface DenominationChanges {
   addedRows: Denomination[];
   switchedRows: Denomination[];
-  /** The number of missing custom rows that would exceed MAX_CUSTOM_DENOMINATIONS. */
-  overLimitCount: number;
+  /** The number of missing custom rows that exceed the limit or whose value has another kind here. */
+  skippedRowCount: number;
 }
 
 function findMissingCustomRows(
   current: Denomination[],
   incoming: BackupDenomination[],
 ): Denomination[] {
-  const missingRows = incoming.filter((row) => row.isCustom && !findByValue(current, row.value));
+  const missingRows = incoming.filter(
+    (row) => row.isCustom && !current.some(({ id }) => id === getFaceId(row)),
+  );
   const rowsByValue = new Map(missingRows.map((row) => [row.value, row]));
   return [...rowsByValue.values()].map((row) => createCustomDenomination(row, row.isActive));
 }
@@ -42,11 +44,13 @@ export function mergeDenominations(
 ): DenominationChanges {
   const missingRows = findMissingCustomRows(current, incoming);
   const capacity = MAX_CUSTOM_DENOMINATIONS - current.filter((row) => row.isCustom).length;
-  const addedRows = missingRows.slice(0, capacity);
+  const addedRows = missingRows
+    .filter((row) => !findByValue(current, row.value))
+    .slice(0, capacity);
 
   return {
     addedRows,
     switchedRows: findSwitchedRows(current, incoming, count),
-    overLimitCount: missingRows.length - addedRows.length,
+    skippedRowCount: missingRows.length - addedRows.length,
   };
 }

@@ -33,7 +33,7 @@ export function useRestoreTasks(): RestoreTasks {
     const updateTimes = await entries.listUpdateTimes();
     const { count } = useDraftStore.getState();
     const plan = planRestore(backup, { updateTimes, denominations, settings, count });
-    if (describePlan(plan).length > 0 || plan.overLimitCount > 0) {
+    if (describePlan(plan).length > 0 || plan.skippedRowCount > 0) {
       return { type: 'preview', fileName: file.name, plan };
     }
     return {

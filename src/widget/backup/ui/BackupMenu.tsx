@@ -28,13 +28,13 @@ export function BackupMenu({ onBackUp, onRestore, onExportCsv }: BackupMenuProps
         <LinkRow
           icon="share-outline"
           title="Back up"
-          summary="Send all counts and settings as one file"
+          summary="All counts and settings in one file"
           onPress={onBackUp}
         />
         <LinkRow
           icon="download-outline"
           title="Restore"
-          summary={`Add counts from a backup, up to ${MAX_BACKUP_MEGABYTES} MB`}
+          summary={`From a backup file, up to ${MAX_BACKUP_MEGABYTES} MB`}
           onPress={onRestore}
         />
       </ListSection>

@@ -50,9 +50,9 @@ export function RestorePreview({
             }
           />
         </ListSection>
-        {plan.overLimitCount > 0 && (
+        {plan.skippedRowCount > 0 && (
           <Notice
-            message={`${formatPlural(plan.overLimitCount, 'custom denomination')} will not be added, because the limit is ${MAX_CUSTOM_DENOMINATIONS}. Saved counts are restored in full.`}
+            message={`${formatPlural(plan.skippedRowCount, 'custom denomination')} will not be added: your list holds each value once, and ${MAX_CUSTOM_DENOMINATIONS} custom rows at most. Saved counts are restored in full.`}
           />
         )}
       </ScrollView>
