@@ -13,8 +13,12 @@ module.exports = {
     ...Object.keys({ ...light, ...textSizes }).map((name) => `text-${name}`),
     ...Object.keys(fonts).map((weight) => `font-${weight}`),
   ],
-  // Each weight is a font family: with fontWeight, Android falls back to the system font.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight is a font family: with fontWeight, Android falls back to the system font.
+    fontWeight: false,
+    // A phone has no CSS reset, and in the preview this one overrides placeholder colours.
+    preflight: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import './preview.css';
+import './standIns/inputSelection';
 
 import { registerRootComponent } from 'expo';
 import { App } from '~/App';

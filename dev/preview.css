@@ -4,9 +4,8 @@
   outline: none;
 }
 
-/* Tailwind's browser reset would override placeholderTextColor. */
-::placeholder {
-  color: var(--placeholderTextColor) !important;
+body {
+  font-family: sans-serif;
 }
 
 ::selection {
@@ -52,6 +51,7 @@
   position: fixed;
   inset: auto 0 0;
   z-index: 10000;
+  box-sizing: border-box;
   display: none;
   grid-template-columns: repeat(3, 1fr);
   gap: 6px;

@@ -33,7 +33,7 @@ test.describe('has no serious axe violation', () => {
   }
 });
 
-test.describe('clips no text at 320 wide with 1.5× text', () => {
+test.describe('clips no text horizontally at 320 wide with 1.5× text', () => {
   test.use({ viewport: { width: 320, height: 740 } });
 
   for (const state of SCREEN_STATES) {

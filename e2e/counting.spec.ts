@@ -4,13 +4,11 @@ import { getField, openApp, openEntry, openTab, pressButton, saveCount } from '.
 import { test } from './support/test';
 
 const REFERENCE_QUANTITIES = ['124', '37', '86', '12', '9', '45', '8', '15', '6'];
-/** The preview selects a field's text one task after focus, which a person cannot outpace. */
-const KEY_OPTIONS = { delay: 100 };
 
 test('the reference count survives a reload as a draft and then as an entry', async ({ page }) => {
   await openApp(page);
-  await getField(page, '₹500 note quantity').click(KEY_OPTIONS);
-  await page.keyboard.type(REFERENCE_QUANTITIES.join('\n'), KEY_OPTIONS);
+  await getField(page, '₹500 note quantity').click();
+  await page.keyboard.type(REFERENCE_QUANTITIES.join('\n'));
 
   await page.reload();
   await expect(page.getByText('259 notes · 83 coins')).toBeVisible();
@@ -64,4 +62,36 @@ test('six whole rows fit between the insets of a 390 × 844 phone', async ({ pag
 
   // The row has 7 points of padding below its field, and the bar 12 above its text.
   expect(sixthField.y + sixthField.height + 7).toBeLessThanOrEqual(barText.y - 12);
+});
+
+test('a tap selects a quantity, and a rejected key keeps it', async ({ page }) => {
+  await openApp(page, 'sample');
+
+  await getField(page, '₹500 note quantity').click();
+  await page.keyboard.type('7\n-5');
+
+  await expect(getField(page, '₹500 note quantity')).toHaveValue('7');
+  await expect(getField(page, '₹200 note quantity')).toHaveValue('37');
+});
+
+test('correcting a digit inside an amount keeps the caret', async ({ page }) => {
+  await openApp(page);
+  await getField(page, 'Plus amount').pressSequentially('12345');
+
+  for (const key of ['ArrowLeft', 'ArrowLeft', 'Backspace', '9']) {
+    await page.keyboard.press(key);
+  }
+
+  await expect(getField(page, 'Plus amount')).toHaveValue('₹12,945');
+});
+
+test("the Save sheet's last error is visible above the keyboard at 360 × 640", async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, 'sample,keyboard');
+  await pressButton(page, 'Save');
+  await getField(page, 'Description').fill('word '.repeat(80));
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Use 300 characters or fewer')).toBeInViewport({ ratio: 1 });
 });

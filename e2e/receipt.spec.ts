@@ -61,9 +61,10 @@ test('markup, paths, Indian scripts, emoji and line breaks appear as typed', asy
   await saveCount(page, fields);
   await openEntry(page, 'snacks');
 
-  await printReceipt(page, 'typed-text');
+  const [pdfText] = await printReceipt(page, 'typed-text');
 
+  // Text extraction reorders shaped Indic glyphs, so those are read from the rendered HTML.
   const text = await page.getByTitle('Receipt').contentFrame().locator('body').innerText();
-  expect(text).toContain(fields.Title);
+  expect(pdfText).toContain(fields.Title);
   expect(text).toContain(fields.Description);
 });

@@ -42,13 +42,13 @@ export const DATA_SCENARIOS: Record<string, Scenario> = {
   sample: createDataScenario(() => ({
     entries: SAMPLE_ENTRIES,
     denominations: [MEAL_COUPON],
-    draft: { count: REFERENCE_COUNT, edit: null },
+    draft: { count: REFERENCE_COUNT, details: {}, edit: null },
   })),
 
   largest: createDataScenario(() => ({
     entries: [LARGEST_ENTRY],
     denominations: switchBuiltIns(true),
-    draft: { count: LARGEST_COUNT, edit: null },
+    draft: { count: LARGEST_COUNT, details: {}, edit: null },
   })),
 
   'long-labels': createDataScenario(() => ({

@@ -1,5 +1,8 @@
 import { TextInput } from 'react-native';
 
+/** An input without a selection has its caret at the end. */
+export const selectionsByInput = new WeakMap<TextInput, [start: number, end: number]>();
+
 /**
  * A software keyboard that follows the focus. React Native's Jest TextInput has inert focus
  * methods, so they are implemented here with the event order of a phone.
@@ -29,7 +32,9 @@ export function createFakeKeyboard() {
     blur(this: TextInput) {
       if (this === focusedInput) moveFocus(null);
     },
-    setSelection: jest.fn(),
+    setSelection(this: TextInput, start: number, end: number) {
+      selectionsByInput.set(this, [start, end]);
+    },
   });
 
   return {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal, TextInput } from 'react-native';
 
 import { waitUntilIdle } from './renderApp';
+import { selectionsByInput } from '../fakes/fakeKeyboard';
 
 /** Returns queries over what the user can reach: the open modal, or else the screen. */
 export function getTopLayer() {
@@ -32,20 +33,28 @@ export async function toggleSwitch(name: string) {
   await waitUntilIdle();
 }
 
-export function focusField(label: string) {
+function getInput(label: string): TextInput {
   const inputs = screen.UNSAFE_getAllByType(TextInput);
-  act(() => inputs.find((input) => input.props['aria-label'] === label)!.instance.focus());
+  return inputs.find((input) => input.props['aria-label'] === label)!.instance;
+}
+
+export function focusField(label: string) {
+  act(() => getInput(label).focus());
 }
 
 /** Replaces the field's text in one edit, as a paste over the selection does. */
 export function fillField(label: string, text: string) {
+  selectionsByInput.delete(getInput(label));
   fireEvent(screen.getByLabelText(label), 'change', { nativeEvent: { text } });
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
+/** Types each key over the field's current selection. */
 export function typeKeys(label: string, keys: string) {
   for (const key of keys) {
-    fillField(label, screen.getByLabelText(label).props.value + key);
+    const text = screen.getByLabelText(label).props.value;
+    const [start, end] = selectionsByInput.get(getInput(label)) ?? [text.length, text.length];
+    fillField(label, text.slice(0, start) + key + text.slice(end));
   }
 }
 

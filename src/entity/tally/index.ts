@@ -4,6 +4,7 @@ export { calculateTally } from './lib/calculateTally';
 export { calculateDifference, compareWithExpected } from './lib/compareWithExpected';
 export { formatCompactBreakdown, formatDefaultTitle, formatPieceCounts } from './lib/formatSummary';
 export { formatTallyText } from './lib/formatTallyText';
+export { getKindSuffix } from './lib/getKindSuffix';
 export { CompositionBar } from './ui/CompositionBar';
 export { ExpectedRow } from './ui/ExpectedRow';
 export { getPanelAppearance, type PanelAppearance } from './ui/panelAppearance';

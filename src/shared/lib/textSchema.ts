@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
+/** Only white space, control characters and zero-width characters. */
+const BLANK_PATTERN = /^[\s\p{Cc}\p{Cf}]*$/u;
+
 /**
  * Trims `text` and applies Unicode NFC, so that a word matches itself whichever keyboard typed it.
  * NUL is removed because SQLite ends a string there.
  */
 export function normalizeText(text: string): string {
-  return text.replaceAll('\0', '').normalize().trim();
+  return BLANK_PATTERN.test(text) ? '' : text.replaceAll('\0', '').normalize().trim();
 }
 
 /** Counts the code points that would be stored, as SQLite's length() does. */

@@ -1,10 +1,16 @@
-import { useState } from 'react';
+import { type RefCallback, useState } from 'react';
+import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 
+export interface FieldBinding {
+  ref: RefCallback<TextInput>;
+  /** The field's current error, once `validate` has failed. */
+  error: string | undefined;
+}
+
 interface Validation<Values, Output> {
-  /** Returns the current error of `field`, once `validate` has failed. */
-  getError: (field: keyof Values) => string | undefined;
-  /** Returns the parsed values, or reveals the errors and returns undefined. */
+  bindField: (field: keyof Values) => FieldBinding;
+  /** Returns the parsed values, or shows the errors and returns undefined. */
   validate: () => Output | undefined;
 }
 
@@ -13,13 +19,19 @@ export function useValidation<Values, Output>(
   values: Values,
 ): Validation<Values, Output> {
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const [inputsByField] = useState(() => new Map<unknown, TextInput | null>());
   const result = schema.safeParse(values);
   const visibleIssues = areErrorsVisible ? result.error?.issues : undefined;
 
   return {
-    getError: (field) => visibleIssues?.find((issue) => issue.path[0] === field)?.message,
+    bindField: (field) => ({
+      ref: (input) => void inputsByField.set(field, input),
+      error: visibleIssues?.find((issue) => issue.path[0] === field)?.message,
+    }),
     validate: () => {
       setAreErrorsVisible(!result.success);
+      // Focusing the first invalid field scrolls its error into view.
+      inputsByField.get(result.error?.issues[0]?.path[0])?.focus();
       return result.data;
     },
   };

@@ -7,8 +7,19 @@ export interface Count {
   expectedAmount: number | null;
 }
 
-export interface StoredDraft {
+/** The Save sheet's fields. A missing field takes its default. */
+export interface DraftDetails {
+  title?: string;
+  countedAt?: string;
+  description?: string;
+}
+
+/** What the user has entered for one entry, new or edited. */
+export interface Workspace {
   count: Count;
-  /** The edit in progress. `count` stays unchanged until it ends. */
-  edit: { entryId: string; count: Count } | null;
+  details: DraftDetails;
+}
+
+export interface StoredDraft extends Workspace {
+  edit: (Workspace & { entryId: string }) | null;
 }

@@ -17,6 +17,11 @@ export function getCountFromTally(tally: Tally): Count {
   return { quantities, plusAmount, minusAmount, expectedAmount };
 }
 
+/** True if any quantity or adjustment is above zero. An expected amount is not cash. */
+export function hasCash({ quantities, plusAmount, minusAmount }: Count): boolean {
+  return Object.keys(quantities).length > 0 || plusAmount > 0 || minusAmount > 0;
+}
+
 export function replaceQuantity(count: Count, denominationId: string, quantity: number): Count {
   const { [denominationId]: previousQuantity, ...quantities } = count.quantities;
   if (quantity > 0) quantities[denominationId] = quantity;

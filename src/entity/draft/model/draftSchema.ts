@@ -15,10 +15,19 @@ const storedCountSchema = z.object({
   expectedAmount: amountSchema.nullable().catch(null),
 });
 
+const storedDetailsSchema = z
+  .object({ title: z.string(), countedAt: z.iso.datetime(), description: z.string() })
+  .partial()
+  .catch({});
+
 /** Parses a stored draft. An invalid field becomes empty and the other fields are kept. */
 export const storedDraftSchema: z.ZodType<StoredDraft> = z
   .object({
     count: storedCountSchema.catch(EMPTY_COUNT),
-    edit: z.object({ entryId: z.string(), count: storedCountSchema }).nullable().catch(null),
+    details: storedDetailsSchema,
+    edit: z
+      .object({ entryId: z.string(), count: storedCountSchema, details: storedDetailsSchema })
+      .nullable()
+      .catch(null),
   })
-  .catch({ count: EMPTY_COUNT, edit: null });
+  .catch({ count: EMPTY_COUNT, details: {}, edit: null });

@@ -1,13 +1,9 @@
-import type { Count, Entry } from '~/shared/types';
+import { shallow } from 'zustand/shallow';
 
-import { areCountsEqual, getCountFromTally } from '../lib/count';
+import type { Count, DraftDetails, Entry, Workspace } from '~/shared/types';
 
-/** What the user has entered for one entry, new or edited. */
-export interface Workspace {
-  count: Count;
-  /** The Save sheet fields that the user changed. They outlast the sheet but not a restart. */
-  details: { title?: string; countedAt?: string; description?: string };
-}
+import { areCountsEqual, getCountFromTally, hasCash } from '../lib/count';
+import { getDetailsFromEntry } from '../lib/details';
 
 export interface DraftState extends Workspace {
   /** The edit in progress. The new count stays unchanged until it ends. */
@@ -19,7 +15,7 @@ export function selectActiveCount(state: DraftState): Count {
   return (state.edit ?? state).count;
 }
 
-export function selectActiveDetails(state: DraftState): Workspace['details'] {
+export function selectActiveDetails(state: DraftState): DraftDetails {
   return (state.edit ?? state).details;
 }
 
@@ -31,10 +27,8 @@ export function selectEditedEntry(state: DraftState): Entry | null {
   return state.edit?.entry ?? null;
 }
 
-/** An expected amount alone is not a count. */
 export function selectCanSave(state: DraftState): boolean {
-  const { quantities, plusAmount, minusAmount } = selectActiveCount(state);
-  return Object.keys(quantities).length > 0 || plusAmount > 0 || minusAmount > 0;
+  return hasCash(selectActiveCount(state));
 }
 
 export function selectCanClear(state: DraftState): boolean {
@@ -44,8 +38,8 @@ export function selectCanClear(state: DraftState): boolean {
 export function selectHasUnsavedEdit({ edit }: DraftState): boolean {
   if (!edit) return false;
   const { entry, count, details } = edit;
-  const hasChangedDetails = (['title', 'countedAt', 'description'] as const).some(
-    (field) => details[field] !== undefined && details[field] !== (entry[field] ?? ''),
+  return (
+    !shallow(details, getDetailsFromEntry(entry)) ||
+    !areCountsEqual(count, getCountFromTally(entry))
   );
-  return hasChangedDetails || !areCountsEqual(count, getCountFromTally(entry));
 }

@@ -7,6 +7,7 @@ import type { DraftState } from './draftSelectors';
 import { writeDraft } from './useDraftPersistence';
 import { useDraftStore } from './useDraftStore';
 import { areCountsEqual } from '../lib/count';
+import { getDetailsFromEntry } from '../lib/details';
 
 function retainQuantities(count: Count, denominationIds: string[]): Count {
   const entries = Object.entries(count.quantities).filter(
@@ -26,12 +27,16 @@ export async function hydrateDraft(
 ): Promise<void> {
   const stored = storedDraftSchema.parse(await settings.read('draft').catch(() => null));
   const count = retainQuantities(stored.count, activeDenominationIds);
-  const state: DraftState = { count, details: {}, edit: null };
+  const state: DraftState = { count, details: stored.details, edit: null };
 
   const entry = stored.edit && (await entries.findById(stored.edit.entryId));
   if (stored.edit && entry) {
     const editableIds = [...activeDenominationIds, ...entry.lines.map(getFaceId)];
-    state.edit = { entry, count: retainQuantities(stored.edit.count, editableIds), details: {} };
+    state.edit = {
+      entry,
+      count: retainQuantities(stored.edit.count, editableIds),
+      details: { ...getDetailsFromEntry(entry), ...stored.edit.details },
+    };
   }
 
   useDraftStore.setState(state);

@@ -7,9 +7,13 @@ import type { DraftState } from './draftSelectors';
 import { useDraftStore } from './useDraftStore';
 
 export function writeDraft(settings: SettingsRepository, state: DraftState): Promise<void> {
-  const { count, edit } = state;
+  const { count, details, edit } = state;
   return settings.write({
-    draft: { count, edit: edit && { entryId: edit.entry.id, count: edit.count } },
+    draft: {
+      count,
+      details,
+      edit: edit && { entryId: edit.entry.id, count: edit.count, details: edit.details },
+    },
   });
 }
 

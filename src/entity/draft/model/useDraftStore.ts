@@ -1,10 +1,11 @@
 import { create } from 'zustand';
 
 import { MAX_QUANTITY } from '~/shared/consts';
-import type { Count, Entry } from '~/shared/types';
+import type { Count, DraftDetails, Entry, Workspace } from '~/shared/types';
 
-import { type DraftState, selectQuantity, type Workspace } from './draftSelectors';
-import { EMPTY_COUNT, getCountFromTally, replaceQuantity } from '../lib/count';
+import { type DraftState, selectQuantity } from './draftSelectors';
+import { EMPTY_COUNT, getCountFromTally, hasCash, replaceQuantity } from '../lib/count';
+import { getDetailsFromEntry } from '../lib/details';
 
 export const useDraftStore = create<DraftState>(() => ({
   count: EMPTY_COUNT,
@@ -19,8 +20,18 @@ function updateWorkspace(getChanges: (workspace: Workspace) => Partial<Workspace
   );
 }
 
+function updateCount(getNewCount: (count: Count) => Count): void {
+  const isEditing = useDraftStore.getState().edit !== null;
+  updateWorkspace((workspace) => {
+    const count = getNewCount(workspace.count);
+    if (isEditing || hasCash(count)) return { count };
+    // A date picked for a count that has been emptied must not apply to the next one.
+    return { count, details: { ...workspace.details, countedAt: undefined } };
+  });
+}
+
 function setQuantity(denominationId: string, quantity: number): void {
-  updateWorkspace(({ count }) => ({ count: replaceQuantity(count, denominationId, quantity) }));
+  updateCount((count) => replaceQuantity(count, denominationId, quantity));
 }
 
 export const draftActions = {
@@ -42,9 +53,9 @@ export const draftActions = {
   },
 
   setAmounts: (amounts: Partial<Omit<Count, 'quantities'>>): void =>
-    updateWorkspace(({ count }) => ({ count: { ...count, ...amounts } })),
+    updateCount((count) => ({ ...count, ...amounts })),
 
-  setDetails: (changes: Workspace['details']): void =>
+  setDetails: (changes: DraftDetails): void =>
     updateWorkspace(({ details }) => ({ details: { ...details, ...changes } })),
 
   clearDetails: (): void => updateWorkspace(() => ({ details: {} })),
@@ -52,7 +63,9 @@ export const draftActions = {
   clearCount: (): void => updateWorkspace(() => ({ count: EMPTY_COUNT, details: {} })),
 
   startEdit: (entry: Entry): void =>
-    useDraftStore.setState({ edit: { entry, count: getCountFromTally(entry), details: {} } }),
+    useDraftStore.setState({
+      edit: { entry, count: getCountFromTally(entry), details: getDetailsFromEntry(entry) },
+    }),
 
   endEdit: (): void => useDraftStore.setState({ edit: null }),
 };

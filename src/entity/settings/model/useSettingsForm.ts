@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 
-import { useValidation } from '~/shared/lib';
+import { type FieldBinding, useValidation } from '~/shared/lib';
 import { useServices } from '~/shared/services';
 import type { Settings } from '~/shared/types';
 import { showErrorToast, showToast } from '~/shared/ui';
@@ -12,7 +12,7 @@ import { useSaveSettings, useSettings } from './settingsQueries';
 interface SettingsForm<Values> {
   values: Values;
   setValues: (changes: Partial<Values>) => void;
-  getError: (field: keyof Values) => string | undefined;
+  bindField: (field: keyof Values) => FieldBinding;
   hasChanges: boolean;
   /** Validates and stores the form's values. */
   submit: (successMessage: string) => void;
@@ -28,7 +28,7 @@ export function useSettingsForm<Key extends 'labels' | 'receipt'>(
   const { keyboard } = useServices();
   const storedValues = useSettings()[key];
   const [values, setAllValues] = useState(storedValues);
-  const { getError, validate } = useValidation(schema, values);
+  const { bindField, validate } = useValidation(schema, values);
   const mutation = useSaveSettings();
 
   function saveValues(newValues: Settings[Key], successMessage: string): void {
@@ -48,7 +48,7 @@ export function useSettingsForm<Key extends 'labels' | 'receipt'>(
   return {
     values,
     setValues: (changes) => setAllValues((current) => ({ ...current, ...changes })),
-    getError,
+    bindField,
     hasChanges: !shallow(values, storedValues),
     submit: (successMessage) => {
       const validValues = validate();

@@ -1,15 +1,9 @@
-import {
-  formatFaceValue,
-  formatRupees,
-  getFaceId,
-  groupDigits,
-  MINUS_SIGN,
-  sumBy,
-} from '~/shared/lib';
+import { formatFaceValue, formatRupees, getFaceId, groupDigits, MINUS_SIGN } from '~/shared/lib';
 import type { DenominationKind, Labels, NamedFace, Tally } from '~/shared/types';
 
 import { compareWithExpected, type ExpectedComparison } from './compareWithExpected';
 import { getKindSuffix } from './getKindSuffix';
+import { sumLines } from './sumLines';
 
 interface AmountRow {
   label: string;
@@ -23,6 +17,8 @@ export interface QuantityRow extends AmountRow {
 
 export interface LineRow extends QuantityRow, NamedFace {
   id: string;
+  /** True if the tally has this value both as a note and as a coin. */
+  hasBothKinds: boolean;
 }
 
 interface SummaryRow extends AmountRow {
@@ -45,7 +41,7 @@ export interface TallyRows {
 
 export function buildTallyRows(tally: Tally, labels: Labels): TallyRows {
   function buildSubtotal(kind: DenominationKind, label: string, quantity: number): QuantityRow {
-    const amount = sumBy(tally.lines, (line) => (line.kind === kind ? line.rowTotal : 0));
+    const amount = sumLines(tally.lines, kind, 'rowTotal');
     return { kind, label, quantity: groupDigits(quantity), amount: formatRupees(amount) };
   }
 
@@ -59,6 +55,7 @@ export function buildTallyRows(tally: Tally, labels: Labels): TallyRows {
       value: line.value,
       kind: line.kind,
       name: line.name,
+      hasBothKinds: getKindSuffix(line, tally.lines) !== '',
       label: formatFaceValue(line.value) + getKindSuffix(line, tally.lines),
       quantity: groupDigits(line.quantity),
       amount: formatRupees(line.rowTotal),

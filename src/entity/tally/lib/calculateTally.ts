@@ -1,11 +1,8 @@
 import { getFaceId, sumBy } from '~/shared/lib';
-import type { Count, DenominationKind, NamedFace, Tally, TallyLine } from '~/shared/types';
+import type { Count, NamedFace, Tally } from '~/shared/types';
 
 import { formatAmountInWords } from './formatAmountInWords';
-
-function countPieces(lines: TallyLine[], kind: DenominationKind): number {
-  return sumBy(lines, (line) => (line.kind === kind ? line.quantity : 0));
-}
+import { sumLines } from './sumLines';
 
 /** Totals `count` over `faces`. A quantity for any other denomination is ignored. */
 export function calculateTally(faces: NamedFace[], count: Count): Tally {
@@ -26,8 +23,8 @@ export function calculateTally(faces: NamedFace[], count: Count): Tally {
     expectedAmount,
     denomTotal,
     tallyedTotal,
-    notesCount: countPieces(lines, 'note'),
-    coinsCount: countPieces(lines, 'coin'),
+    notesCount: sumLines(lines, 'note', 'quantity'),
+    coinsCount: sumLines(lines, 'coin', 'quantity'),
     amountWords: formatAmountInWords(tallyedTotal),
   };
 }

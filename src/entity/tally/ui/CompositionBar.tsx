@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { sumBy } from '~/shared/lib';
 import { COINS_COLOR, getNoteColor } from '~/shared/theme';
 import type { TallyLine } from '~/shared/types';
+
+import { sumLines } from '../lib/sumLines';
 
 interface CompositionBarProps {
   lines: TallyLine[];
@@ -14,7 +15,7 @@ export function CompositionBar({ lines }: CompositionBarProps): ReactElement {
   const noteSegments = lines
     .filter((line) => line.kind === 'note')
     .map((line) => ({ color: getNoteColor(line.value), amount: line.rowTotal }));
-  const coinsAmount = sumBy(lines, (line) => (line.kind === 'coin' ? line.rowTotal : 0));
+  const coinsAmount = sumLines(lines, 'coin', 'rowTotal');
   const segments = [...noteSegments, { color: COINS_COLOR, amount: coinsAmount }];
 
   return (

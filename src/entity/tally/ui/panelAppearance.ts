@@ -3,6 +3,8 @@ import type { ButtonVariant } from '~/shared/ui';
 
 export interface PanelAppearance {
   className: string;
+  /** Replaces the comparison pill's background where that would equal the panel's. */
+  pillClassName?: string;
   textColor: ColorName;
   mutedColor: ColorName;
   amountColor: ColorName;
@@ -21,6 +23,7 @@ const DEFAULT_APPEARANCE: PanelAppearance = {
 
 const NEGATIVE_APPEARANCE: PanelAppearance = {
   className: 'bg-danger-soft',
+  pillClassName: 'bg-background',
   textColor: 'foreground',
   mutedColor: 'muted',
   amountColor: 'danger',

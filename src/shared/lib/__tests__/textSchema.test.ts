@@ -20,7 +20,7 @@ describe('text schemas', () => {
   });
 
   it('rejects blank required text', () => {
-    expect(() => schema.parse(' \0 ')).toThrow('Enter text');
+    expect(() => schema.parse(' \0\u200b ')).toThrow('Enter text');
   });
 
   it('parses blank optional text as null', () => {

@@ -75,7 +75,7 @@ export function Button({
       hitSlop={size === 'pill' ? PILL_HIT_SLOP : undefined}
       containerStyle={layout && LAYOUTS[layout === 'half' && isNarrow ? 'grow' : layout]}
       className={clsx(
-        'min-w-11 grow items-center justify-center gap-1.5 py-1',
+        'min-w-11 items-center justify-center gap-1.5 py-1',
         iconPosition === 'trailing' ? 'flex-row-reverse' : 'flex-row',
         variantClassName,
         sizeClassName,

@@ -28,14 +28,14 @@ const REDUCED_MOTION_DURATION = 1;
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  content: { flex: 1, alignItems: 'center' },
 });
 
 interface OverlayProps {
   label: string;
   isVisible: boolean;
   placement: keyof typeof PLACEMENTS;
-  /** Called for a backdrop tap, Android Back and the VoiceOver escape gesture. */
+  /** Called for Android Back, the VoiceOver escape gesture and a tap on a sheet's backdrop. */
   onRequestClose: () => void;
   onHidden?: () => void;
   children: ReactNode;
@@ -66,7 +66,13 @@ export function Overlay(props: OverlayProps): ReactElement {
       backdropTransitionOutTiming={timing}
       backdropOpacity={0.55}
       customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={onRequestClose} className="flex-1 bg-black" />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          // A dialog ignores its backdrop, where the second tap of a double tap would land.
+          onPress={placement === 'bottom' ? onRequestClose : undefined}
+          className="flex-1 bg-black"
+        />
       }
       useNativeDriver
       statusBarTranslucent
@@ -75,6 +81,7 @@ export function Overlay(props: OverlayProps): ReactElement {
       style={styles.modal}>
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         onAccessibilityEscape={onRequestClose}
         style={[styles.content, { justifyContent, paddingTop: insets.top }]}>
         {children}

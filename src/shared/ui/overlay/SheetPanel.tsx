@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetFields } from './SheetFields';
 import { useDragToClose } from './useDragToClose';
 import { useIsKeyboardVisible } from '../../services';
 import { MAX_CONTENT_WIDTH } from '../../theme';
@@ -44,12 +45,10 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
             <IconButton label="Close" icon="close" iconSize={24} color="muted" onPress={onClose} />
           </View>
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-3.5 px-4 pb-2.5">
+        <SheetFields>
           {!isKeyboardVisible && preview}
           {children}
-        </ScrollView>
+        </SheetFields>
         <Footer>{actions}</Footer>
       </View>
     </Animated.View>

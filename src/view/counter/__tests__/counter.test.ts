@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import { SEED_DENOMINATIONS } from '~/shared/consts';
 import {
@@ -128,6 +128,16 @@ describe('Clear', () => {
     await pressButton('Clear');
 
     expect(getTotalBar()).toHaveTextContent('0 notes · 0 coinsTotal ₹0Tallyed₹0Zero Only');
+  });
+
+  it('scrolls back to the first row', async () => {
+    await renderApp({ count });
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await pressButton('Clear');
+    await pressButton('Clear');
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
   });
 
   it('changes nothing on Keep', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { advanceTime, fillField, renderApp, typeKeys } from '~test/index';
+import { advanceTime, fillField, focusField, renderApp, typeKeys } from '~test/index';
 
 const QUANTITY = '₹500 note quantity';
 const PLUS = 'Plus amount';
@@ -41,6 +41,44 @@ describe('a quantity field', () => {
 
     expect(screen.getByLabelText(QUANTITY)).toHaveDisplayValue('7');
     expect(screen.getByRole('alert')).toHaveTextContent(reason);
+  });
+
+  it.each([
+    ['345', '345'],
+    ['1', '1'],
+    ['-5', '12'],
+    ['-1', '12'],
+    ['.5', '12'],
+    [',', '12'],
+  ])('shows the keystrokes %j over a focused 12 as %j', async (keys, expected) => {
+    await renderApp({ count: { quantities: { 'note-500': 12 } } });
+    focusField(QUANTITY);
+
+    typeKeys(QUANTITY, keys);
+
+    expect(screen.getByLabelText(QUANTITY)).toHaveDisplayValue(expected);
+  });
+
+  it('keeps the value selected after a rejected first key', async () => {
+    await renderApp({ count: { quantities: { 'note-500': 12 } } });
+    focusField(QUANTITY);
+    typeKeys(QUANTITY, '-');
+    await advanceTime(2000);
+
+    typeKeys(QUANTITY, '5');
+
+    expect(screen.getByLabelText(QUANTITY)).toHaveDisplayValue('5');
+  });
+
+  it('rejects all of a slowly typed fraction', async () => {
+    await renderApp();
+
+    for (const key of '25.50') {
+      typeKeys(QUANTITY, key);
+      await advanceTime(1500);
+    }
+
+    expect(screen.getByLabelText(QUANTITY)).toHaveDisplayValue('25');
   });
 
   it('announces the reason for a rejection', async () => {
@@ -92,6 +130,22 @@ describe('an amount field', () => {
 
     expect(screen.getByLabelText(PLUS)).toHaveDisplayValue(expected);
   });
+
+  it.each([
+    ['₹12,45', '₹1,29,845'],
+    ['₹2,345', '₹9,82,345'],
+    ['₹172,345', '₹1,79,82,345'],
+  ])(
+    'keeps the caret when ₹12,345 is edited to %s and 98 is typed',
+    async (editedText, expected) => {
+      await renderApp({ count: { plusAmount: 12_345 } });
+      fillField(PLUS, editedText);
+
+      typeKeys(PLUS, '98');
+
+      expect(screen.getByLabelText(PLUS)).toHaveDisplayValue(expected);
+    },
+  );
 
   it('states its limit in rupees', async () => {
     await renderApp();

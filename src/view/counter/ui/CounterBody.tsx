@@ -1,6 +1,10 @@
 import { useBottomTabBarHeight } from 'expo-router/js-tabs';
-import { type ReactElement, useCallback, useState } from 'react';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { type ReactElement, type Ref, useCallback, useState } from 'react';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 
 import { selectCanSave, useDraftStore } from '~/entity/draft';
 import { useServices } from '~/shared/services';
@@ -19,11 +23,14 @@ const BAR_STYLE = { marginTop: -20 };
 
 interface CounterBodyProps {
   denominations: Denomination[];
+  scrollViewRef: Ref<KeyboardAwareScrollViewRef>;
+  onClear: () => void;
   onEntryUpdated: (entry: Entry) => void;
 }
 
 /** The rows and the total bar, which docks above the keyboard. */
-export function CounterBody({ denominations, onEntryUpdated }: CounterBodyProps): ReactElement {
+export function CounterBody(props: CounterBodyProps): ReactElement {
+  const { denominations, scrollViewRef, onClear, onEntryUpdated } = props;
   const { keyboard } = useServices();
   const { fontScale } = useScreenLayout();
   const tabBarHeight = useBottomTabBarHeight();
@@ -41,6 +48,7 @@ export function CounterBody({ denominations, onEntryUpdated }: CounterBodyProps)
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={barHeight + ROW_CLEARANCE * fontScale}
         // The keyboard covers the tab bar before it covers any of the list.
         extraKeyboardSpace={-tabBarHeight}
@@ -60,12 +68,16 @@ export function CounterBody({ denominations, onEntryUpdated }: CounterBodyProps)
           onSave={finishCount}
         />
       </KeyboardStickyView>
-      <SaveEntryFlow
-        isVisible={isSaving}
-        denominations={denominations}
-        onClose={() => setIsSaving(false)}
-        onUpdated={onEntryUpdated}
-      />
+      {isSaving && (
+        <SaveEntryFlow
+          denominations={denominations}
+          onClear={onClear}
+          onHidden={(updatedEntry) => {
+            setIsSaving(false);
+            if (updatedEntry) onEntryUpdated(updatedEntry);
+          }}
+        />
+      )}
     </>
   );
 }

@@ -1,10 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
-import { draftActions, selectCanClear, useDraftStore } from '~/entity/draft';
+import { selectCanClear, useDraftStore } from '~/entity/draft';
 import { useServices } from '~/shared/services';
 import { Button, ConfirmDialog, Logo, TabHeader } from '~/shared/ui';
 
-export function CounterHeader(): ReactElement {
+interface CounterHeaderProps {
+  onClear: () => void;
+}
+
+export function CounterHeader({ onClear }: CounterHeaderProps): ReactElement {
   const { keyboard } = useServices();
   const canClear = useDraftStore(selectCanClear);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
@@ -35,7 +39,7 @@ export function CounterHeader(): ReactElement {
         title="Clear the counter?"
         message="Every quantity and amount on the counter will be removed. History does not change."
         confirmLabel="Clear"
-        onConfirm={draftActions.clearCount}
+        onConfirm={onClear}
         onClose={() => setIsConfirmingClear(false)}
       />
     </>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { getCounterDenominations, useDenominations } from '~/entity/denomination';
 import { draftActions, selectEditedEntry, useDraftStore } from '~/entity/draft';
@@ -9,6 +10,8 @@ import { EditBanner, useEditExit } from '~/widget/editMode';
 
 import { CounterBody } from './CounterBody';
 import { CounterHeader } from './CounterHeader';
+
+const SCROLL_TOP = { y: 0, animated: false };
 
 /** Opens the entry on top of History, where editing began. */
 function showEntry({ id }: Entry): void {
@@ -29,6 +32,16 @@ export function CounterPage(): ReactElement {
     () => getCounterDenominations(rows, editedEntry?.lines ?? []),
     [rows, editedEntry],
   );
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo(SCROLL_TOP);
+  }, [editedEntry]);
+
+  function clearCounter(): void {
+    draftActions.clearCount();
+    scrollViewRef.current?.scrollTo(SCROLL_TOP);
+  }
 
   return (
     <Screen isTab>
@@ -38,10 +51,15 @@ export function CounterPage(): ReactElement {
           onCancel={() => requestExit(() => showEntry(editedEntry))}
         />
       ) : (
-        <CounterHeader />
+        <CounterHeader onClear={clearCounter} />
       )}
       {denominations.length > 0 || editedEntry ? (
-        <CounterBody denominations={denominations} onEntryUpdated={finishEdit} />
+        <CounterBody
+          denominations={denominations}
+          scrollViewRef={scrollViewRef}
+          onClear={clearCounter}
+          onEntryUpdated={finishEdit}
+        />
       ) : (
         <StatusView
           illustration={<NotesIllustration />}

@@ -62,7 +62,7 @@ describe('adding a custom denomination', () => {
   it.each([
     ['', 'Enter a value from ₹1 to ₹1,00,000'],
     ['0', 'Enter a value from ₹1 to ₹1,00,000'],
-    ['100001', 'Up to ₹1,00,000'],
+    ['100001', 'Enter a value from ₹1 to ₹1,00,000'],
     ['20', '₹20 is already in your list'],
     ['2', '₹2 is already in your list'],
     ['75', '₹75 is already in your list, but switched off. Switch it on instead.'],

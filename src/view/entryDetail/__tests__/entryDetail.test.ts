@@ -47,6 +47,17 @@ describe('Entry detail', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  it('names the kinds of a value that occurs as both', async () => {
+    services.entries.findById.mockResolvedValue(
+      buildEntry({ quantities: { 'note-20': 2, 'coin-20': 3 } }),
+    );
+
+    await openEntry('Petty cash');
+
+    expect(screen.getByText('note × 2')).toBeOnTheScreen();
+    expect(screen.getByText('coin × 3')).toBeOnTheScreen();
+  });
+
   it('shows no edit time for an entry that was never edited', async () => {
     await openEntry('Petty cash');
 

@@ -13,16 +13,15 @@ interface SearchHeaderProps {
 }
 
 export function SearchHeader({ text, onChangeText, onClose }: SearchHeaderProps): ReactElement {
-  const appearance = useSharedInputProps();
+  const sharedProps = useSharedInputProps('Search');
   useAndroidBack(onClose);
 
   return (
     <View className="mx-4 mb-1.5 flex-row items-center gap-2 rounded-full border border-border-strong pl-4">
       <Icon name="search" size={18} color="muted" />
       <TextInput
-        {...appearance}
+        {...sharedProps}
         role="searchbox"
-        aria-label="Search"
         value={text}
         onChangeText={onChangeText}
         placeholder="Title, description or amount"

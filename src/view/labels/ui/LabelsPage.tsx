@@ -32,7 +32,7 @@ export function LabelsPage(): ReactElement {
           value={form.values[key]}
           onChangeText={(text) => form.setValues({ [key]: text })}
           maxLength={MAX_LABEL_LENGTH}
-          error={form.getError(key)}
+          {...form.bindField(key)}
         />
       ))}
       <AppText size="caption" color="muted">

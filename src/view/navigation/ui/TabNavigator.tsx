@@ -20,8 +20,9 @@ const LABEL_HEIGHT = 16;
 
 export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const { fontScale, contentWidth } = useScreenLayout();
+  // Android scales line heights by the system font scale, without the app's maximum.
+  const { width, fontScale } = useWindowDimensions();
+  const { contentWidth } = useScreenLayout();
   const isEditing = useDraftStore(selectEditedEntry) !== null;
   const { requestExit, discardPrompt } = useEditExit();
 

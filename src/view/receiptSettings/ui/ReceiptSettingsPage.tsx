@@ -22,7 +22,7 @@ export function ReceiptSettingsPage(): ReactElement {
         value={form.values.businessName ?? ''}
         onChangeText={(text) => form.setValues({ businessName: text === '' ? null : text })}
         maxLength={MAX_BUSINESS_NAME_LENGTH}
-        error={form.getError('businessName')}
+        {...form.bindField('businessName')}
         placeholder="Optional"
       />
       <ListSection>
@@ -33,7 +33,7 @@ export function ReceiptSettingsPage(): ReactElement {
           <RowContent
             icon="pencil-outline"
             title="Signature lines"
-            summary="“Counted by” and “Checked by”"
+            summary="Counted by, Checked by"
           />
         </SwitchRow>
       </ListSection>

@@ -3,8 +3,9 @@ import type { TextInput } from 'react-native';
 
 import type { FieldRegistry } from './useFieldNavigation';
 
-interface CounterField {
+export interface CounterField {
   isFocused: boolean;
+  focus: () => void;
   inputProps: {
     ref: RefCallback<TextInput>;
     onFocus: () => void;
@@ -22,6 +23,7 @@ export function useCounterField(fieldId: string, registry: FieldRegistry): Count
 
   return {
     isFocused,
+    focus: () => registry.focusField(fieldId),
     inputProps: {
       ref,
       onFocus: () => {

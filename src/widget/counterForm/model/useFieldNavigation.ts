@@ -11,6 +11,7 @@ export type AmountFieldId = (typeof AMOUNT_FIELD_IDS)[number];
 /** The callbacks of the Counter's fields. A field id is a denomination id or an AmountFieldId. */
 export interface FieldRegistry {
   register: (fieldId: string, input: TextInput | null) => void;
+  focusField: (fieldId: string) => void;
   onFocus: (fieldId: string) => void;
   /** Focuses the next denomination or, from the last one on, completes the count. */
   onSubmit: (fieldId: string) => void;
@@ -46,6 +47,7 @@ export function useFieldNavigation(
   const registry = useMemo<FieldRegistry>(
     () => ({
       register: (fieldId, input) => void inputsById.set(fieldId, input),
+      focusField: (fieldId) => inputsById.get(fieldId)?.focus(),
       onFocus: setCurrentFieldId,
       onSubmit: (fieldId) => {
         const nextDenomination = findNextDenomination(denominations, fieldId);
@@ -68,7 +70,7 @@ export function useFieldNavigation(
       denomination: denominations.find(({ id }) => id === currentFieldId),
       nextDenomination: findNextDenomination(denominations, currentFieldId),
       hasPrevious: previousFieldId !== undefined,
-      goToPrevious: () => inputsById.get(previousFieldId ?? currentFieldId)?.focus(),
+      goToPrevious: () => registry.focusField(previousFieldId ?? currentFieldId),
       goToNext: () => registry.onSubmit(currentFieldId),
     },
   };

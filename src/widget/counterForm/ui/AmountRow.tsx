@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
-import type { TextStyle } from 'react-native';
 
 import { draftActions, selectActiveCount, useDraftStore } from '~/entity/draft';
 import { MAX_AMOUNT } from '~/shared/consts';
-import { getFontFamily, getFontSize, useScreenLayout } from '~/shared/theme';
-import { NumberInput, RowContent, type RowContentProps, useNumberInput } from '~/shared/ui';
+import { useScreenLayout } from '~/shared/theme';
+import { RowContent, type RowContentProps, useNumberInput } from '~/shared/ui';
 
+import { CounterInput } from './CounterInput';
 import { InputFrame, RowFrame } from './RowFrames';
 import { useCounterField } from '../model/useCounterField';
 import type { AmountFieldId, FieldRegistry } from '../model/useFieldNavigation';
@@ -16,16 +16,6 @@ const EMPTY_STATES: Record<AmountFieldId, { emptyValue: 0 | null; placeholder: s
   plusAmount: { emptyValue: 0, placeholder: '₹0' },
   minusAmount: { emptyValue: 0, placeholder: '₹0' },
   expectedAmount: { emptyValue: null, placeholder: 'Not set' },
-};
-
-/** "₹9,99,99,999", the caret and the padding, at font scale 1. */
-const INPUT_WIDTH = 132;
-
-const INPUT_STYLE: TextStyle = {
-  flexGrow: 1,
-  paddingHorizontal: 10,
-  textAlign: 'right',
-  fontSize: getFontSize('body'),
 };
 
 interface AmountRowProps extends RowContentProps {
@@ -39,9 +29,9 @@ export const AmountRow = memo(function AmountRow({
   ...content
 }: AmountRowProps): ReactElement {
   const { emptyValue, placeholder } = EMPTY_STATES[fieldId];
-  const { isNarrow, fontScale } = useScreenLayout();
+  const { isNarrow } = useScreenLayout();
   const amount = useDraftStore((state) => selectActiveCount(state)[fieldId]);
-  const { isFocused, inputProps } = useCounterField(fieldId, registry);
+  const field = useCounterField(fieldId, registry);
   const isEmpty = amount === emptyValue;
   const inputState = useNumberInput({
     value: isEmpty ? null : amount,
@@ -51,21 +41,15 @@ export const AmountRow = memo(function AmountRow({
   });
 
   return (
-    <RowFrame isFocused={isFocused} rejectionMessage={inputState.rejectionMessage}>
+    <RowFrame isFocused={field.isFocused} rejectionMessage={inputState.rejectionMessage}>
       <RowContent {...content} />
-      <InputFrame isFocused={isFocused} className={clsx(isNarrow && 'w-full')}>
-        <NumberInput
+      <InputFrame isFocused={field.isFocused} className={clsx(isNarrow && 'w-full')}>
+        <CounterInput
           label={`${content.title} amount`}
           state={inputState}
           placeholder={placeholder}
-          style={[
-            INPUT_STYLE,
-            {
-              width: INPUT_WIDTH * fontScale,
-              fontFamily: getFontFamily(isEmpty ? 'medium' : 'bold'),
-            },
-          ]}
-          {...inputProps}
+          unit="amount"
+          field={field}
         />
       </InputFrame>
     </RowFrame>

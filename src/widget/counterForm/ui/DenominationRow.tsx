@@ -1,28 +1,21 @@
 import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
-import type { TextStyle } from 'react-native';
 
 import { draftActions, selectQuantity, useDraftStore } from '~/entity/draft';
 import { MAX_QUANTITY } from '~/shared/consts';
 import { formatFace, formatRupees } from '~/shared/lib';
-import { getFontFamily, getFontSize, useScreenLayout } from '~/shared/theme';
+import { useScreenLayout } from '~/shared/theme';
 import type { Denomination } from '~/shared/types';
-import { AmountText, AppText, DenominationBadge, NumberInput, useNumberInput } from '~/shared/ui';
+import { AmountText, AppText, DenominationBadge, useNumberInput } from '~/shared/ui';
 
+import { CounterInput, INPUT_WIDTHS } from './CounterInput';
 import { InputFrame, RowFrame } from './RowFrames';
 import { StepperButton } from './StepperButton';
 import { useCounterField } from '../model/useCounterField';
 import type { FieldRegistry } from '../model/useFieldNavigation';
 
-/** Five tabular digits and the caret, at font scale 1. */
-const INPUT_WIDTH = 60;
-
-const INPUT_STYLE: TextStyle = {
-  flexGrow: 1,
-  paddingHorizontal: 0,
-  textAlign: 'center',
-  fontSize: getFontSize('subheading'),
-};
+/** The gutters, padding, gaps, badge and steppers of a row. */
+const FIXED_WIDTH = 220;
 
 interface DenominationRowProps {
   denomination: Denomination;
@@ -34,11 +27,11 @@ export const DenominationRow = memo(function DenominationRow({
   registry,
 }: DenominationRowProps): ReactElement {
   const { id, value, kind, name } = denomination;
-  const { isNarrow, fontScale } = useScreenLayout();
+  const { isNarrow, fontScale, contentWidth } = useScreenLayout();
   const quantity = useDraftStore((state) => selectQuantity(state, id));
-  const { isFocused, inputProps } = useCounterField(id, registry);
+  const field = useCounterField(id, registry);
   const isEmpty = quantity === 0;
-  const weight = isEmpty ? 'medium' : 'bold';
+  const remainingWidth = contentWidth - FIXED_WIDTH - INPUT_WIDTHS.quantity * fontScale;
   const inputState = useNumberInput({
     value: isEmpty ? null : quantity,
     max: MAX_QUANTITY,
@@ -47,19 +40,16 @@ export const DenominationRow = memo(function DenominationRow({
   });
 
   return (
-    <RowFrame isFocused={isFocused} rejectionMessage={inputState.rejectionMessage}>
+    <RowFrame isFocused={field.isFocused} rejectionMessage={inputState.rejectionMessage}>
       <DenominationBadge value={value} kind={kind} />
-      <InputFrame isFocused={isFocused} className={clsx(isNarrow && 'grow')}>
+      <InputFrame isFocused={field.isFocused} className={clsx(isNarrow && 'grow')}>
         <StepperButton denomination={denomination} direction="remove" isDisabled={isEmpty} />
-        <NumberInput
+        <CounterInput
           label={`${formatFace(denomination)} quantity`}
           state={inputState}
           placeholder="0"
-          style={[
-            INPUT_STYLE,
-            { width: INPUT_WIDTH * fontScale, fontFamily: getFontFamily(weight) },
-          ]}
-          {...inputProps}
+          unit="quantity"
+          field={field}
         />
         <StepperButton
           denomination={denomination}
@@ -68,7 +58,8 @@ export const DenominationRow = memo(function DenominationRow({
         />
       </InputFrame>
       <AmountText
-        weight={weight}
+        preferredWidth={isNarrow ? undefined : remainingWidth}
+        weight={isEmpty ? 'medium' : 'bold'}
         color={isEmpty ? 'muted' : 'foreground'}
         className={clsx('grow pr-1 text-right', isNarrow && 'w-full')}>
         {formatRupees(value * quantity)}

@@ -15,7 +15,7 @@ export function RowFrame({ isFocused, rejectionMessage, children }: RowFrameProp
   return (
     <View
       className={clsx(
-        'mb-1.5 flex-row flex-wrap items-center gap-x-2.5 gap-y-1 rounded-card px-2 py-[7px]',
+        'mb-1.5 flex-row flex-wrap items-center gap-x-2 gap-y-1 rounded-card px-2 py-[7px]',
         isFocused ? 'bg-primary-soft' : 'bg-surface',
       )}>
       {children}
@@ -37,14 +37,14 @@ interface InputFrameProps {
 /** The box around a row's input. Its border is a separate layer, so focus moves nothing. */
 export function InputFrame({ isFocused, className, children }: InputFrameProps): ReactElement {
   return (
-    <View className={clsx('min-h-11', className)}>
+    <View className={className}>
       <View
         className={clsx(
           'absolute inset-0 rounded-control bg-surface-raised',
           isFocused ? 'border-2 border-primary' : 'border border-border',
         )}
       />
-      <View className="grow flex-row">{children}</View>
+      <View className="flex-row items-center">{children}</View>
     </View>
   );
 }

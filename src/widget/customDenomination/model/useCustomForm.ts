@@ -6,7 +6,12 @@ import {
   useSaveDenomination,
 } from '~/entity/denomination';
 import { draftActions, selectQuantity, useDraftStore } from '~/entity/draft';
-import { type ExclusiveAction, useExclusiveAction, useValidation } from '~/shared/lib';
+import {
+  type ExclusiveAction,
+  type FieldBinding,
+  useExclusiveAction,
+  useValidation,
+} from '~/shared/lib';
 import type { Denomination, DenominationKind } from '~/shared/types';
 import { showErrorToast } from '~/shared/ui';
 
@@ -21,7 +26,7 @@ interface FormValues {
 export interface CustomForm {
   values: FormValues;
   setValues: (changes: Partial<FormValues>) => void;
-  getError: (field: keyof FormValues) => string | undefined;
+  bindField: (field: keyof FormValues) => FieldBinding;
   hasChanges: boolean;
   /** The draft quantity that saving would remove, because the value or the kind changed. */
   quantityToDrop: number;
@@ -42,7 +47,7 @@ export function useCustomForm(
   const rows = useDenominations();
   // Captured on opening, so that the closing sheet does not report the saved row as a duplicate.
   const [schema] = useState(() => createCustomSchema(rows.filter(({ id }) => id !== original?.id)));
-  const { getError, validate } = useValidation(schema, values);
+  const { bindField, validate } = useValidation(schema, values);
   const saveMutation = useSaveDenomination();
   const quantity = useDraftStore((state) => (original ? selectQuantity(state, original.id) : 0));
   const hasNewFace = values.value !== initialValues.value || values.kind !== initialValues.kind;
@@ -66,7 +71,7 @@ export function useCustomForm(
   return {
     values,
     setValues: (changes) => setAllValues((current) => ({ ...current, ...changes })),
-    getError,
+    bindField,
     hasChanges: hasNewFace || values.name !== initialValues.name,
     quantityToDrop: hasNewFace ? quantity : 0,
     saveAction,

@@ -35,7 +35,7 @@ export function CustomFormPanel({
   form,
   onClose,
 }: CustomFormPanelProps): ReactElement {
-  const { values, setValues, getError, quantityToDrop, saveAction } = form;
+  const { values, setValues, bindField, quantityToDrop, saveAction } = form;
 
   return (
     <SheetPanel
@@ -61,8 +61,9 @@ export function CustomFormPanel({
         onChange={(kind) => setValues({ kind })}
       />
       <ValueField
+        kind={values.kind}
         value={values.value}
-        error={getError('value')}
+        {...bindField('value')}
         onChange={(value) => setValues({ value })}
       />
       {quantityToDrop > 0 && (
@@ -75,7 +76,7 @@ export function CustomFormPanel({
         value={values.name}
         onChangeText={(name) => setValues({ name })}
         maxLength={MAX_DENOMINATION_NAME_LENGTH}
-        error={getError('name')}
+        {...bindField('name')}
         placeholder="Optional"
       />
     </SheetPanel>

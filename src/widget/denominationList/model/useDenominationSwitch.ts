@@ -24,6 +24,7 @@ export function useDenominationSwitch(denomination: Denomination): DenominationS
       showErrorToast(`Could not change the ${face}. Try again.`);
       return;
     }
+    // Also when switching on: this rewrites a stored draft that an earlier failed write left stale.
     const droppedQuantity = draftActions.dropQuantity(denomination.id);
     if (droppedQuantity > 0) {
       showToast(

@@ -51,6 +51,17 @@ describe('edit mode', () => {
     expect(getTotalBar()).toHaveTextContent(/Tallyed₹6,640/);
   });
 
+  it('keeps a typed title across a restart', async () => {
+    const services = await startEditing();
+    await pressButton('Save');
+    fillField('Title', 'Renamed');
+
+    await restartApp(services);
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Renamed');
+  });
+
   it('brings the unfinished count back when it ends, even after a restart', async () => {
     await restartApp(await startEditing());
 

@@ -28,7 +28,9 @@ function BreakdownLine(line: LineRow): ReactElement {
           <View className="flex-row items-center gap-3">
             <DenominationBadge value={line.value} kind={line.kind} scale={0.78} />
             <View className="shrink">
-              <AppText color="muted">× {line.quantity}</AppText>
+              <AppText color="muted">
+                {line.hasBothKinds && `${line.kind} `}× {line.quantity}
+              </AppText>
               {line.name !== null && (
                 <AppText size="caption" color="muted">
                   {line.name}

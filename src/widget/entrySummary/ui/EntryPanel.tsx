@@ -14,7 +14,8 @@ interface EntryPanelProps {
 
 export function EntryPanel({ entry, rows }: EntryPanelProps): ReactElement {
   const { formatFullDateTime } = useDateFormatter();
-  const { className, textColor, mutedColor, amountColor } = getPanelAppearance(entry.tallyedTotal);
+  const appearance = getPanelAppearance(entry.tallyedTotal);
+  const { className, textColor, mutedColor, amountColor } = appearance;
 
   return (
     <View className={clsx('rounded-panel p-[18px]', className)}>
@@ -37,7 +38,7 @@ export function EntryPanel({ entry, rows }: EntryPanelProps): ReactElement {
       </View>
       {rows.expected && (
         <View accessible className="mt-3">
-          <ExpectedRow comparison={rows.expected} labelColor={mutedColor} />
+          <ExpectedRow comparison={rows.expected} panel={appearance} />
         </View>
       )}
     </View>

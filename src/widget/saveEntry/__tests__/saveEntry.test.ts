@@ -3,8 +3,10 @@ import { Modal } from 'react-native';
 
 import {
   advanceTime,
+  createPendingPromise,
   DEFAULT_LABELS,
   fillField,
+  focusField,
   getButton,
   getHistoryTitles,
   getTopLayer,
@@ -112,6 +114,55 @@ describe('Save sheet fields', () => {
     await pressButton('Save');
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Torn note');
+  });
+
+  it('replaces the default title when typing starts', async () => {
+    await openSaveSheet();
+    focusField('Title');
+
+    typeKeys('Title', 'Bank');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bank');
+  });
+
+  it('focuses the first invalid field', async () => {
+    const { keyboard } = await openSaveSheet();
+    fillField('Description', 'x'.repeat(301));
+
+    await pressButton('Save');
+
+    expect(keyboard.getFocusedLabel()).toBe('Description');
+  });
+
+  it('closes the picker when a text field is focused', async () => {
+    await openSaveSheet();
+    await pickDateTime('date', '2026-12-31T21:41:00+05:30');
+
+    focusField('Description');
+
+    expect(screen.queryByLabelText('date picker')).not.toBeOnTheScreen();
+  });
+
+  it('drops a picked date once the count is emptied', async () => {
+    await openSaveSheet();
+    await pickDateTime('date', '2026-03-31T21:41:00+05:30');
+    await pressButton('Close');
+    fillField('₹500 note quantity', '');
+    fillField('₹100 note quantity', '4');
+
+    await pressButton('Save');
+
+    expect(getButton('Date, 8 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('stays open while the write is in progress', async () => {
+    const { entries } = await openSaveSheet();
+    entries.create.mockReturnValue(createPendingPromise());
+    await pressButton('Save');
+
+    await pressButton('Close');
+
+    expect(getButton('Save')).toBeBusy();
   });
 
   it('defaults to the time of each opening', async () => {

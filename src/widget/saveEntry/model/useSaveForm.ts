@@ -10,34 +10,34 @@ import {
 } from '~/entity/entry';
 import { useSettings } from '~/entity/settings';
 import { formatDefaultTitle } from '~/entity/tally';
-import { type ExclusiveAction, useExclusiveAction, useValidation } from '~/shared/lib';
+import {
+  type ExclusiveAction,
+  type FieldBinding,
+  useExclusiveAction,
+  useValidation,
+} from '~/shared/lib';
 import { useDateFormatter, useServices } from '~/shared/services';
-import type { Entry, Tally } from '~/shared/types';
+import type { DraftDetails, Entry, Tally } from '~/shared/types';
 import { showErrorToast } from '~/shared/ui';
 
-interface FormValues {
-  title: string;
-  countedAt: string;
-  description: string;
-}
+type FormValues = Required<DraftDetails>;
 
-interface SaveForm {
+export interface SaveForm {
   values: FormValues;
-  getError: (field: keyof FormValues) => string | undefined;
+  hasDefaultTitle: boolean;
+  bindField: (field: keyof FormValues) => FieldBinding;
   saveAction: ExclusiveAction;
 }
 
-/** Returns what the user typed, then the edited entry's values, then the defaults. */
-function useFormValues(editedEntry: Entry | null): FormValues {
+function useFormValues(details: DraftDetails): FormValues {
   const dateFormatter = useDateFormatter();
-  const details = useDraftStore(selectActiveDetails);
   const [openedAt] = useState(() => new Date().toISOString());
-  const countedAt = details.countedAt ?? editedEntry?.countedAt ?? openedAt;
+  const countedAt = details.countedAt ?? openedAt;
 
   return {
     countedAt,
-    title: details.title ?? editedEntry?.title ?? formatDefaultTitle(countedAt, dateFormatter),
-    description: details.description ?? editedEntry?.description ?? '',
+    title: details.title ?? formatDefaultTitle(countedAt, dateFormatter),
+    description: details.description ?? '',
   };
 }
 
@@ -45,8 +45,9 @@ export function useSaveForm(tally: Tally, onSaved: (entry: Entry) => void): Save
   const { system, keyboard } = useServices();
   const { labels } = useSettings();
   const editedEntry = useDraftStore(selectEditedEntry);
-  const values = useFormValues(editedEntry);
-  const { getError, validate } = useValidation(entryDetailsSchema, values);
+  const draftDetails = useDraftStore(selectActiveDetails);
+  const values = useFormValues(draftDetails);
+  const { bindField, validate } = useValidation(entryDetailsSchema, values);
   const createMutation = useCreateEntry();
   const updateMutation = useUpdateEntry();
   // The Save button can still be tapped while the sheet closes.
@@ -71,5 +72,5 @@ export function useSaveForm(tally: Tally, onSaved: (entry: Entry) => void): Save
     onSaved(entry);
   });
 
-  return { values, getError, saveAction };
+  return { values, hasDefaultTitle: draftDetails.title === undefined, bindField, saveAction };
 }

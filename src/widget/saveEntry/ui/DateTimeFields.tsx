@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { type DateTimePickerProps, useDateFormatter, useServices } from '~/shared/services';
@@ -27,6 +27,15 @@ export function DateTimeFields({ timestamp, error, onChange }: DateTimeFieldsPro
     { mode: 'date', label: 'Date', icon: 'calendar-outline', text: formatDate(timestamp) },
     { mode: 'time', label: 'Time', icon: 'time-outline', text: formatTime(timestamp) },
   ] as const;
+
+  // The embedded iOS picker would push the focused field out of view.
+  useEffect(
+    () =>
+      keyboard.subscribe(() => {
+        if (keyboard.isVisible()) setOpenMode(null);
+      }),
+    [keyboard],
+  );
 
   function togglePicker(mode: PickerMode): void {
     keyboard.dismiss();

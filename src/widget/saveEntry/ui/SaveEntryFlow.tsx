@@ -1,49 +1,47 @@
 import { type ReactElement, useState } from 'react';
 
-import { draftActions, selectEditedEntry, useDraftStore } from '~/entity/draft';
+import { draftActions, selectActiveCount, selectEditedEntry, useDraftStore } from '~/entity/draft';
+import { calculateTally } from '~/entity/tally';
 import { formatRupees } from '~/shared/lib';
 import type { Denomination, Entry } from '~/shared/types';
 import { DialogPanel, Overlay, showToast } from '~/shared/ui';
 
 import { SaveSheet } from './SaveSheet';
+import { useSaveForm } from '../model/useSaveForm';
 
 const PROMPT_TITLE = 'Clear the counter?';
 
 interface SaveEntryFlowProps {
-  isVisible: boolean;
   denominations: Denomination[];
-  onClose: () => void;
-  /** Called in edit mode, once the entry is updated and the sheet is hidden. */
-  onUpdated: (entry: Entry) => void;
+  onClear: () => void;
+  /** The parent unmounts the flow here. `updatedEntry` is null unless an edit was saved. */
+  onHidden: (updatedEntry: Entry | null) => void;
 }
 
-/** The Save sheet and, for a new entry, the prompt to clear the Counter, in one modal. */
+/** The Save sheet and, for a new entry, the prompt to clear the Counter. It opens when mounted. */
 export function SaveEntryFlow(props: SaveEntryFlowProps): ReactElement {
-  const { isVisible, denominations, onClose, onUpdated } = props;
+  const { denominations, onClear, onHidden } = props;
+  const tally = calculateTally(denominations, useDraftStore(selectActiveCount));
   const isEditing = useDraftStore(selectEditedEntry) !== null;
+  const [isVisible, setIsVisible] = useState(true);
   const [savedEntry, setSavedEntry] = useState<Entry | null>(null);
   const isPrompting = savedEntry !== null && !isEditing;
   const sheetTitle = isEditing ? 'Save changes' : 'Save this count';
 
-  function handleSaved(entry: Entry): void {
+  const form = useSaveForm(tally, (entry) => {
     setSavedEntry(entry);
-    if (isEditing) {
-      showToast('Changes saved');
-      onClose();
-    } else {
-      showToast('Saved to History');
-      draftActions.clearDetails();
-    }
+    showToast(isEditing ? 'Changes saved' : 'Saved to History');
+    if (isEditing) setIsVisible(false);
+    else draftActions.clearDetails();
+  });
+
+  function requestClose(): void {
+    if (!form.saveAction.isRunning) setIsVisible(false);
   }
 
   function handleClear(): void {
-    draftActions.clearCount();
-    onClose();
-  }
-
-  function handleHidden(): void {
-    setSavedEntry(null);
-    if (savedEntry && isEditing) onUpdated(savedEntry);
+    onClear();
+    setIsVisible(false);
   }
 
   return (
@@ -51,23 +49,18 @@ export function SaveEntryFlow(props: SaveEntryFlowProps): ReactElement {
       label={isPrompting ? PROMPT_TITLE : sheetTitle}
       isVisible={isVisible}
       placement={isPrompting ? 'center' : 'bottom'}
-      onRequestClose={onClose}
-      onHidden={handleHidden}>
+      onRequestClose={requestClose}
+      onHidden={() => onHidden(isEditing ? savedEntry : null)}>
       {isPrompting ? (
         <DialogPanel
           title={PROMPT_TITLE}
           message={`${formatRupees(savedEntry.tallyedTotal)} is saved in History. Clear the counter to start a new count.`}
           confirmLabel="Clear"
           onConfirm={handleClear}
-          onClose={onClose}
+          onClose={requestClose}
         />
       ) : (
-        <SaveSheet
-          title={sheetTitle}
-          denominations={denominations}
-          onSaved={handleSaved}
-          onClose={onClose}
-        />
+        <SaveSheet title={sheetTitle} tally={tally} form={form} onClose={requestClose} />
       )}
     </Overlay>
   );

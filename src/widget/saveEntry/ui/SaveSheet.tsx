@@ -2,33 +2,27 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { draftActions, selectActiveCount, useDraftStore } from '~/entity/draft';
+import { draftActions } from '~/entity/draft';
 import { useSettings } from '~/entity/settings';
-import { calculateTally, formatPieceCounts } from '~/entity/tally';
+import { formatPieceCounts } from '~/entity/tally';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '~/shared/consts';
 import { formatRupees } from '~/shared/lib';
-import type { Denomination, Entry } from '~/shared/types';
+import type { Tally } from '~/shared/types';
 import { AmountText, AppText, Button, SheetPanel, SplitRow, TextField } from '~/shared/ui';
 
 import { DateTimeFields } from './DateTimeFields';
-import { useSaveForm } from '../model/useSaveForm';
+import type { SaveForm } from '../model/useSaveForm';
 
 interface SaveSheetProps {
   title: string;
-  denominations: Denomination[];
-  onSaved: (entry: Entry) => void;
+  tally: Tally;
+  form: SaveForm;
   onClose: () => void;
 }
 
-export function SaveSheet({
-  title,
-  denominations,
-  onSaved,
-  onClose,
-}: SaveSheetProps): ReactElement {
+export function SaveSheet({ title, tally, form, onClose }: SaveSheetProps): ReactElement {
   const { labels } = useSettings();
-  const tally = calculateTally(denominations, useDraftStore(selectActiveCount));
-  const { values, getError, saveAction } = useSaveForm(tally, onSaved);
+  const { values, hasDefaultTitle, bindField, saveAction } = form;
   const isNegative = tally.tallyedTotal < 0;
 
   const summary = (
@@ -67,12 +61,12 @@ export function SaveSheet({
         value={values.title}
         onChangeText={(text) => draftActions.setDetails({ title: text })}
         maxLength={MAX_TITLE_LENGTH}
-        error={getError('title')}
-        selectTextOnFocus
+        {...bindField('title')}
+        isSuggestion={hasDefaultTitle}
       />
       <DateTimeFields
         timestamp={values.countedAt}
-        error={getError('countedAt')}
+        error={bindField('countedAt').error}
         onChange={(countedAt) => draftActions.setDetails({ countedAt })}
       />
       <TextField
@@ -80,7 +74,7 @@ export function SaveSheet({
         value={values.description}
         onChangeText={(description) => draftActions.setDetails({ description })}
         maxLength={MAX_DESCRIPTION_LENGTH}
-        error={getError('description')}
+        {...bindField('description')}
         placeholder="Optional"
         multiline
       />

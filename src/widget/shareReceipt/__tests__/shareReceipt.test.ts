@@ -91,6 +91,16 @@ describe('Share Tally', () => {
     expect(services.receipts.createPdf.mock.lastCall![0]).toContain('₹1,500');
   });
 
+  it('does not retry once the count has been emptied', async () => {
+    services.receipts.createPdf.mockRejectedValueOnce(new Error('renderer crashed'));
+    await pressButton('Share Tally');
+    fillField('₹500 note quantity', '');
+
+    await pressButton('Retry');
+
+    expect(services.sharing.shareFile).not.toHaveBeenCalled();
+  });
+
   it('reports a failed share', async () => {
     services.sharing.shareFile.mockRejectedValue(new Error('no activity'));
 

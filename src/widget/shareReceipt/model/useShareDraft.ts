@@ -1,7 +1,12 @@
-import { selectActiveCount, selectEditedEntry, useDraftStore } from '~/entity/draft';
+import {
+  selectActiveCount,
+  selectActiveDetails,
+  selectCanSave,
+  useDraftStore,
+} from '~/entity/draft';
 import { useSettings } from '~/entity/settings';
 import { calculateTally, formatDefaultTitle } from '~/entity/tally';
-import type { ExclusiveAction } from '~/shared/lib';
+import { type ExclusiveAction, normalizeText } from '~/shared/lib';
 import { useDateFormatter } from '~/shared/services';
 import type { Denomination } from '~/shared/types';
 
@@ -14,14 +19,16 @@ export function useShareDraft(denominations: Denomination[]): ExclusiveAction {
 
   return useShareReceipt(() => {
     const state = useDraftStore.getState();
-    const editedEntry = selectEditedEntry(state);
-    const countedAt = editedEntry?.countedAt ?? new Date().toISOString();
+    // Retry can be tapped after the count has been emptied.
+    if (!selectCanSave(state)) return null;
+    const details = selectActiveDetails(state);
+    const { title = '', description = '', countedAt = new Date().toISOString() } = details;
 
     return {
       ...calculateTally(denominations, selectActiveCount(state)),
       countedAt,
-      title: editedEntry?.title ?? formatDefaultTitle(countedAt, dateFormatter),
-      description: editedEntry?.description ?? null,
+      title: normalizeText(title) || formatDefaultTitle(countedAt, dateFormatter),
+      description: normalizeText(description) || null,
       labelsSnapshot: labels,
     };
   });

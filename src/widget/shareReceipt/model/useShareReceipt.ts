@@ -12,8 +12,8 @@ import { showErrorToast } from '~/shared/ui';
 /** The native PDF renderers have no timeout of their own. */
 const PDF_TIMEOUT_MS = 20_000;
 
-/** Creates the PDF of the record that `getRecord` returns and opens the share sheet. */
-export function useShareReceipt(getRecord: () => TallyRecord): ExclusiveAction {
+/** Creates the PDF of the record that `getRecord` returns, if any, and opens the share sheet. */
+export function useShareReceipt(getRecord: () => TallyRecord | null): ExclusiveAction {
   const { receipts } = useServices();
   const settings = useSettings();
   const dateFormatter = useDateFormatter();
@@ -30,8 +30,10 @@ export function useShareReceipt(getRecord: () => TallyRecord): ExclusiveAction {
   });
 
   return useExclusiveAction(async (_input, retry) => {
+    const record = getRecord();
+    if (!record) return;
     try {
-      await shareFile(await pdfMutation.mutateAsync(getRecord()), 'pdf');
+      await shareFile(await pdfMutation.mutateAsync(record), 'pdf');
     } catch {
       showErrorToast('Could not create receipt', retry);
     }

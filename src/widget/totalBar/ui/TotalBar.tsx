@@ -46,10 +46,15 @@ export function TotalBar(props: TotalBarProps): ReactElement {
         appearance.className,
         isCompact ? 'rounded-t-panel pb-2 pt-2.5' : 'mx-2 mb-2 rounded-panel py-3',
       )}>
-      <TotalSummary denominations={denominations} appearance={appearance} isCompact={isCompact} />
-      <View className="flex-row gap-2">
+      <TotalSummary
+        denominations={denominations}
+        appearance={appearance}
+        typingPosition={typingPosition}
+      />
+      <View className="flex-row items-center gap-2">
         {typingPosition ? (
           <TypingToolbar
+            denominations={denominations}
             position={typingPosition}
             appearance={appearance}
             saveButton={saveButton}

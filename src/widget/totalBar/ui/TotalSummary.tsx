@@ -12,25 +12,27 @@ import {
 } from '~/entity/tally';
 import { formatRupees, useChangeAnnouncement } from '~/shared/lib';
 import { useScreenLayout } from '~/shared/theme';
-import type { Denomination } from '~/shared/types';
+import type { Denomination, TypingPosition } from '~/shared/types';
 import { AmountText, AppText, SplitRow } from '~/shared/ui';
 
 interface TotalSummaryProps {
   denominations: Denomination[];
   appearance: PanelAppearance;
-  isCompact: boolean;
+  typingPosition: TypingPosition | null;
 }
 
 export function TotalSummary(props: TotalSummaryProps): ReactElement {
-  const { denominations, appearance, isCompact } = props;
+  const { denominations, appearance, typingPosition } = props;
   const tally = calculateTally(denominations, useDraftStore(selectActiveCount));
   const { labels } = useSettings();
   const { isShort } = useScreenLayout();
   const { textColor, mutedColor, amountColor } = appearance;
   const amount = formatRupees(tally.tallyedTotal);
   const comparison = compareWithExpected(tally);
+  const isCompact = typingPosition !== null;
   // On a short screen, the keyboard and a whole bar would cover the focused row.
   const hasDetails = !(isCompact && isShort);
+  const isTypingAmount = isCompact && typingPosition.denomination === undefined;
 
   useChangeAnnouncement(
     `${labels.tallyed} ${amount}${comparison ? `. ${comparison.message}` : ''}`,
@@ -71,9 +73,9 @@ export function TotalSummary(props: TotalSummaryProps): ReactElement {
           {tally.amountWords}
         </AppText>
       )}
-      {hasDetails && comparison && (
+      {(hasDetails || isTypingAmount) && comparison && (
         <View className="mt-1.5">
-          <ExpectedRow comparison={comparison} labelColor={mutedColor} />
+          <ExpectedRow comparison={comparison} panel={appearance} />
         </View>
       )}
     </View>

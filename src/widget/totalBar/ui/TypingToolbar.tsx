@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { draftActions, selectQuantity, useDraftStore } from '~/entity/draft';
-import type { PanelAppearance } from '~/entity/tally';
+import { getKindSuffix, type PanelAppearance } from '~/entity/tally';
 import { MAX_QUANTITY } from '~/shared/consts';
 import { formatFaceValue } from '~/shared/lib';
 import { useServices } from '~/shared/services';
 import { useScreenLayout } from '~/shared/theme';
-import type { TypingPosition } from '~/shared/types';
+import type { Denomination, TypingPosition } from '~/shared/types';
 import { Button, type ButtonVariant } from '~/shared/ui';
 
 /** Banks bind notes in packets of 100. */
@@ -36,6 +36,7 @@ function PacketButton({ denominationId, variant }: PacketButtonProps): ReactElem
 }
 
 interface TypingToolbarProps {
+  denominations: Denomination[];
   position: TypingPosition;
   appearance: PanelAppearance;
   /** Replaces Next from the last denomination on. */
@@ -43,6 +44,7 @@ interface TypingToolbarProps {
 }
 
 export function TypingToolbar({
+  denominations,
   position,
   appearance,
   saveButton,
@@ -51,6 +53,7 @@ export function TypingToolbar({
   const { isNarrow } = useScreenLayout();
   const { denomination, nextDenomination, hasPrevious, goToPrevious, goToNext } = position;
   const { primaryButton, secondaryButton } = appearance;
+  const kindSuffix = nextDenomination ? getKindSuffix(nextDenomination, denominations) : '';
 
   return (
     <>
@@ -74,8 +77,8 @@ export function TypingToolbar({
       />
       {nextDenomination ? (
         <Button
-          label={`Next ${formatFaceValue(nextDenomination.value)}`}
-          icon={isNarrow ? undefined : 'chevron-down'}
+          label={`Next ${formatFaceValue(nextDenomination.value)}${kindSuffix}`}
+          icon={isNarrow || kindSuffix !== '' ? undefined : 'chevron-down'}
           iconPosition="trailing"
           variant={primaryButton}
           size="toolbar"

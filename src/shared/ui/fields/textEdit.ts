@@ -1,6 +1,8 @@
-interface TextEdit {
+export interface TextEdit {
   insertedText: string;
   removedText: string;
+  /** The unchanged text after the edit. */
+  followingText: string;
 }
 
 /** Returns the smallest single replacement that turns `previous` into `next`. */
@@ -23,5 +25,14 @@ export function getTextEdit(previous: string, next: string): TextEdit {
   return {
     insertedText: next.slice(prefixLength, next.length - suffixLength),
     removedText: previous.slice(prefixLength, previous.length - suffixLength),
+    followingText: next.slice(next.length - suffixLength),
   };
+}
+
+/** Returns the index in `regroupedText` that has the same digits after it as `edit` had. */
+export function findCaretIndex(regroupedText: string, edit: TextEdit): number {
+  const followingDigitCount = edit.followingText.replace(/\D/g, '').length;
+  const digits = [...regroupedText.matchAll(/\d/g)];
+  const precedingDigit = digits[digits.length - followingDigitCount - 1];
+  return precedingDigit ? precedingDigit.index + 1 : (digits[0]?.index ?? 0);
 }
