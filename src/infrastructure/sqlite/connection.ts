@@ -41,7 +41,8 @@ export function createConnection(
   async function openAndMigrate(): Promise<SqlDatabase> {
     const database = await openDatabase();
     try {
-      await database.execAsync('PRAGMA foreign_keys = ON');
+      // page_size applies only to a new file. Larger pages let a search scan with fewer reads.
+      await database.execAsync('PRAGMA page_size = 16384; PRAGMA foreign_keys = ON');
       await runInTransaction(database, migrateDatabase);
       return database;
     } catch (error) {

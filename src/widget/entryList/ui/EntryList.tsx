@@ -14,6 +14,9 @@ const CONTENT_STYLE = { paddingHorizontal: 16 };
 /** By default the list follows the first visible card, which hides a newly saved one. */
 const POSITION_OPTIONS = { disabled: true };
 
+const getItemKey = (item: ListItem): string => item.key;
+const getItemType = (item: ListItem): string => item.type;
+
 interface EntryListProps {
   query: EntryListQuery;
   /** The list scrolls to the top whenever this changes. */
@@ -55,8 +58,8 @@ export function EntryList({ query, scrollResetKey }: EntryListProps): ReactEleme
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
       maintainVisibleContentPosition={POSITION_OPTIONS}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
