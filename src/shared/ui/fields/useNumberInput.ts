@@ -45,8 +45,8 @@ function removeUnpastedSeparators(rawText: string, { insertedText }: TextEdit): 
 function continuesRejectedTyping(rejectedEdit: TextEdit, edit: TextEdit, rawText: string): boolean {
   // Typing "1" over a selected "12" is indistinguishable from a deletion, except by its length.
   const isTypedOverSelection = rejectedEdit.removedText !== '' && rawText.length === 1;
-  const isKeystroke = edit.insertedText.length === 1 || isTypedOverSelection;
-  return rejectedEdit.insertedText.length === 1 && isKeystroke;
+  const isTypedAtCaret = edit.insertedText.length === 1 && edit.removedText === '';
+  return rejectedEdit.insertedText.length === 1 && (isTypedAtCaret || isTypedOverSelection);
 }
 
 export function useNumberInput(options: NumberInputOptions): NumberInputState {

@@ -99,13 +99,16 @@ describe('a quantity field', () => {
     expect(screen.getByLabelText(QUANTITY)).toHaveDisplayValue('12');
   });
 
-  it('accepts a deletion straight after a rejection', async () => {
+  it.each([
+    ['a deletion', '1'],
+    ['a paste', '15'],
+  ])('accepts %s straight after a rejection', async (_name, text) => {
     await renderApp();
     typeKeys(QUANTITY, '12.');
 
-    fillField(QUANTITY, '1');
+    fillField(QUANTITY, text);
 
-    expect(screen.getByLabelText(QUANTITY)).toHaveDisplayValue('1');
+    expect(screen.getByLabelText(QUANTITY)).toHaveDisplayValue(text);
   });
 });
 
