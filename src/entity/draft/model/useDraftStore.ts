@@ -20,13 +20,16 @@ function updateWorkspace(getChanges: (workspace: Workspace) => Partial<Workspace
   );
 }
 
+/** A date picked for a new count that has been emptied must not apply to the next one. */
+function replaceNewCount({ details }: Workspace, count: Count): Workspace {
+  return { count, details: hasCash(count) ? details : { ...details, countedAt: undefined } };
+}
+
 function updateCount(getNewCount: (count: Count) => Count): void {
   const isEditing = useDraftStore.getState().edit !== null;
   updateWorkspace((workspace) => {
     const count = getNewCount(workspace.count);
-    if (isEditing || hasCash(count)) return { count };
-    // A date picked for a count that has been emptied must not apply to the next one.
-    return { count, details: { ...workspace.details, countedAt: undefined } };
+    return isEditing ? { count } : replaceNewCount(workspace, count);
   });
 }
 
@@ -48,7 +51,9 @@ export const draftActions = {
   /** Removes a quantity from the new count, never from an edit. Returns the removed quantity. */
   dropQuantity: (denominationId: string): number => {
     const { count } = useDraftStore.getState();
-    useDraftStore.setState({ count: replaceQuantity(count, denominationId, 0) });
+    useDraftStore.setState((state) =>
+      replaceNewCount(state, replaceQuantity(count, denominationId, 0)),
+    );
     return count.quantities[denominationId] ?? 0;
   },
 

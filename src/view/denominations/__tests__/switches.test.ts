@@ -69,6 +69,21 @@ describe('denomination switches', () => {
     expect(screen.getByLabelText('₹2000 note quantity')).toHaveDisplayValue('');
   });
 
+  it('drops a picked date when it empties the count', async () => {
+    const count = { quantities: { 'note-2000': 3 } };
+    await renderApp({
+      settings: { draft: { count, details: { countedAt: '2026-03-31T06:00:00.000Z' } } },
+    });
+    await openSetting('Denominations');
+
+    await toggleSwitch('₹2000 note');
+    await returnToCounter();
+    await pressButton('Add one ₹500 note');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Date, 8 Jan 2027' })).toBeOnTheScreen();
+  });
+
   it('updates the summary in Settings', async () => {
     await openDenominations();
 
