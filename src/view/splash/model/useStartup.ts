@@ -13,9 +13,6 @@ async function loadStoredData(services: Services, queryClient: QueryClient): Pro
   const rows = await queryClient.fetchQuery(getDenominationsQuery(services.denominations));
   const activeIds = rows.filter((row) => row.isActive).map((row) => row.id);
   await hydrateDraft(services, activeIds);
-
-  // The next launch prunes whatever this one could not.
-  services.files.pruneCache().catch(() => undefined);
   return true;
 }
 

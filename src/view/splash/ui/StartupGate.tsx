@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useDraftPersistence } from '~/entity/draft';
+import { useServices } from '~/shared/services';
 import { Logo, Screen, StatusView } from '~/shared/ui';
 
 import { useBundledFonts } from '../model/useBundledFonts';
@@ -12,7 +13,14 @@ import { useStartup } from '../model/useStartup';
 const LOGO_SIZE = 88;
 
 function StartedApp({ children }: PropsWithChildren): ReactNode {
+  const { files } = useServices();
   useDraftPersistence();
+
+  // After the first render, because the file calls are synchronous. The next launch retries a failure.
+  useEffect(() => {
+    files.pruneCache().catch(() => undefined);
+  }, [files]);
+
   return children;
 }
 
