@@ -3,7 +3,7 @@ import type { Entry, Face } from '~/shared/types';
 
 import type { Connection } from './connection';
 import { buildPageQuery, type EntryRow, parseEntryRow, SELECT_ENTRIES } from './entryQueries';
-import { deleteEntries, insertEntries } from './entryWrites';
+import { deleteEntries, insertEntries, replaceEntries } from './entryWrites';
 
 export function createEntryRepository({ selectRows, runTransaction }: Connection): EntryRepository {
   return {
@@ -46,9 +46,8 @@ export function createEntryRepository({ selectRows, runTransaction }: Connection
 
     update: (entry) =>
       runTransaction(async (database) => {
-        const deletedCount = await deleteEntries(database, [entry.id]);
-        if (deletedCount === 0) throw new Error(`No entry has id ${entry.id}`);
-        await insertEntries(database, [entry]);
+        const replacedCount = await replaceEntries(database, [entry]);
+        if (replacedCount === 0) throw new Error(`No entry has id ${entry.id}`);
       }),
 
     delete: (id) =>

@@ -44,3 +44,11 @@ export async function deleteEntries(database: SqlDatabase, ids: string[]): Promi
   const { changes } = await database.runAsync(DELETE_ENTRIES, parameters);
   return changes;
 }
+
+/** Inserts `entries` and deletes those with the same ids. Resolves to the number replaced. */
+export async function replaceEntries(database: SqlDatabase, entries: Entry[]): Promise<number> {
+  const ids = entries.map((entry) => entry.id);
+  const replacedCount = await deleteEntries(database, ids);
+  await insertEntries(database, entries);
+  return replacedCount;
+}

@@ -11,7 +11,7 @@ export function yieldToEventLoop(): Promise<void> {
 
 export async function processInBatches<Item>(
   items: readonly Item[],
-  processBatch: (batch: Item[]) => Promise<void>,
+  processBatch: (batch: Item[]) => Promise<unknown>,
   onProgress: ProgressListener,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {

@@ -1,4 +1,5 @@
 import type { EntryListQuery } from '~/entity/entry';
+import { normalizeText } from '~/shared/lib';
 
 export type HistoryStatus = 'loading' | 'error' | 'empty' | 'noMatches' | 'loaded';
 
@@ -7,5 +8,5 @@ export function getHistoryStatus(query: EntryListQuery, searchText: string): His
   if (query.data && query.data.length > 0) return 'loaded';
   // Empty data that is being refetched belongs to an earlier search or predates a save.
   if (query.isFetching) return 'loading';
-  return searchText.trim() === '' ? 'empty' : 'noMatches';
+  return normalizeText(searchText) === '' ? 'empty' : 'noMatches';
 }
