@@ -8,6 +8,11 @@ body {
   font-family: sans-serif;
 }
 
+/* Unlike a native input, a browser input has an intrinsic minimum width. */
+input {
+  min-width: 0;
+}
+
 ::selection {
   background: color-mix(in srgb, var(--color-primary) 30%, transparent);
 }

@@ -105,6 +105,24 @@ export const SCREEN_STATES: ScreenState[] = [
     steps: [fill('₹100000 note quantity', '99999'), scrollToText('₹100000')],
     readyText: 'Next ₹98001',
   },
+  {
+    name: 'counter-negative-expected',
+    steps: [fill('Minus amount', '800'), fill('Expected amount', '500')],
+    readyText: 'Short by ₹1,300',
+  },
+  {
+    name: 'counter-small-notes',
+    scenario: 'keyboard',
+    steps: [
+      DENOMINATIONS,
+      toggleSwitch('₹20 note'),
+      press('Back'),
+      goToTab('Counter'),
+      fill('₹20 note quantity', '9'),
+      scrollToText('₹50'),
+    ],
+    readyText: 'Next ₹20 coin',
+  },
   { name: 'counter-no-rows', scenario: 'no-rows', readyText: 'No denominations active' },
   {
     name: 'counter-clear',
@@ -295,6 +313,12 @@ export const SCREEN_STATES: ScreenState[] = [
     scenario: 'all-rows',
     steps: [DENOMINATIONS, scrollToText('50 of 50 on')],
     readyText: 'reached the limit',
+  },
+  {
+    name: 'custom-typing',
+    scenario: 'keyboard',
+    steps: [DENOMINATIONS, press('Add custom'), fill('Value', '150')],
+    readyText: 'Kind',
   },
   { name: 'custom-add', steps: [DENOMINATIONS, press('Add custom')], readyText: 'Kind' },
   {

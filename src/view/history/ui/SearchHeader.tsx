@@ -31,7 +31,7 @@ export function SearchHeader({ text, onChangeText, onClose }: SearchHeaderProps)
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
-        className="min-h-11 min-w-0 flex-1 p-0 font-medium text-[16px] text-foreground"
+        className="min-h-11 flex-1 p-0 font-medium text-[16px] text-foreground"
       />
       <IconButton label="Close search" icon="close" color="muted" onPress={onClose} />
     </View>

@@ -10,7 +10,6 @@ import { DenominationBadge, FieldFrame, NumberInput, useNumberInput } from '~/sh
 
 const INPUT_STYLE: TextStyle = {
   flex: 1,
-  minWidth: 0,
   minHeight: 48,
   paddingHorizontal: 12,
   fontFamily: getFontFamily('medium'),
