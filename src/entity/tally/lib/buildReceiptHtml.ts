@@ -11,7 +11,7 @@ export const SIGNATURE_CAPTIONS = ['Counted by', 'Checked by'];
 const SIGNATURE_LINES = `
   <div class="signatures muted">${SIGNATURE_CAPTIONS.map((text) => `<p>${text}</p>`).join('')}</div>`;
 
-/** Every string that a user typed enters the document through this function. */
+/** Every string that a user typed enters the body through this function. */
 function renderUserText(text: string): string {
   return `<bdi class="typed">${escapeHtml(text)}</bdi>`;
 }

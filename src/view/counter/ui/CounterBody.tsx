@@ -35,11 +35,11 @@ export function CounterBody(props: CounterBodyProps): ReactElement {
   const { fontScale } = useScreenLayout();
   const tabBarHeight = useBottomTabBarHeight();
   const [barHeight, setBarHeight] = useState(0);
-  const [isSaving, setIsSaving] = useState(false);
+  const [isSaveFlowOpen, setIsSaveFlowOpen] = useState(false);
 
   const finishCount = useCallback(() => {
     keyboard.dismiss();
-    if (selectCanSave(useDraftStore.getState())) setIsSaving(true);
+    if (selectCanSave(useDraftStore.getState())) setIsSaveFlowOpen(true);
   }, [keyboard]);
 
   const { registry, typingPosition } = useFieldNavigation(denominations, finishCount);
@@ -68,12 +68,12 @@ export function CounterBody(props: CounterBodyProps): ReactElement {
           onSave={finishCount}
         />
       </KeyboardStickyView>
-      {isSaving && (
+      {isSaveFlowOpen && (
         <SaveEntryFlow
           denominations={denominations}
           onClear={onClear}
           onHidden={(updatedEntry) => {
-            setIsSaving(false);
+            setIsSaveFlowOpen(false);
             if (updatedEntry) onEntryUpdated(updatedEntry);
           }}
         />

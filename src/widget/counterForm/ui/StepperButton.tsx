@@ -42,7 +42,7 @@ export const StepperButton = memo(function StepperButton({
       disabled={isDisabled}
       onPress={applyStep}
       onLongPress={startRepeating}
-      // Also fires when a scroll takes the touch over.
+      // Also fires when a scroll view becomes the responder.
       onPressOut={stopRepeating}
       hitSlop={2}
       className={clsx(
