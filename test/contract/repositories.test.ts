@@ -234,6 +234,31 @@ describe.each([
       ]);
     });
 
+    it('finds exactly the entries whose title or description contains the text', async () => {
+      const unit = fc.constantFrom(...'aAéÉक😀%_*?[]^-\\');
+      const fieldText = fc.string({ unit, minLength: 1, maxLength: 6 });
+      const fields = fc.array(fc.record({ title: fieldText, description: fieldText }), {
+        minLength: 20,
+      });
+      const searchText = fc.string({ unit, minLength: 1, maxLength: 2 });
+
+      await fc.assert(
+        fc.asyncProperty(fields, searchText, async (records, text) => {
+          services = await openServices();
+          await importEntries(records.map((record) => buildEntry(record)));
+          const containsText = (field: string) => field.toLowerCase().includes(text.toLowerCase());
+          const expected = records
+            .filter(({ title, description }) => containsText(title) || containsText(description))
+            .map(({ title }) => title);
+
+          const titles = await listAllTitles(services.entries, { search: { text, amount: null } });
+
+          expect(titles.toSorted()).toEqual(expected.toSorted());
+        }),
+        { numRuns: 60 },
+      );
+    });
+
     it.each([
       ['description', { text: 'milk', amount: null }],
       ['exact amount', { text: '6140', amount: 6140 }],

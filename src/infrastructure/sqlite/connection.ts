@@ -2,6 +2,11 @@ import { Mutex } from 'async-mutex';
 
 export type SqlValue = string | number | null;
 
+export interface SqlQuery {
+  sql: string;
+  parameters: SqlValue[];
+}
+
 /** The subset of expo-sqlite's SQLiteDatabase that the repositories call. */
 export interface SqlDatabase {
   execAsync: (sql: string) => Promise<void>;

@@ -1,15 +1,11 @@
 import type { Entry, EntryPageRequest, Labels, TallyLine } from '~/shared/types';
 
-import type { SqlValue } from './connection';
+import type { SqlQuery, SqlValue } from './connection';
+import { buildSearchCondition } from './searchCondition';
 
 export interface EntryRow extends Omit<Entry, 'labelsSnapshot' | 'lines'> {
   labelsJson: string;
   linesJson: string;
-}
-
-interface SqlQuery {
-  sql: string;
-  parameters: SqlValue[];
 }
 
 export const SELECT_ENTRIES = `
@@ -42,19 +38,6 @@ export function parseEntryRow({ labelsJson, linesJson, ...columns }: EntryRow): 
   };
 }
 
-/**
- * Returns a GLOB pattern for `text` as a literal substring in either letter case.
- * LIKE is not used because it folds ASCII only, so "café" would miss "CAFÉ".
- */
-function buildSubstringPattern(text: string): string {
-  const parts = [...text].map((character) => {
-    const cases = new Set([character, character.toLowerCase(), character.toUpperCase()]);
-    const members = [...cases].filter((member) => member.length === character.length);
-    return members.length > 1 || '*?['.includes(character) ? `[${members.join('')}]` : character;
-  });
-  return `*${parts.join('')}*`;
-}
-
 export function buildPageQuery({ sort, limit, cursor, search }: EntryPageRequest): SqlQuery {
   const { comparison, order } = SORT_SQL[sort];
   const conditions: string[] = [];
@@ -65,9 +48,9 @@ export function buildPageQuery({ sort, limit, cursor, search }: EntryPageRequest
     parameters.push(cursor.countedAt, cursor.createdAt, cursor.id);
   }
   if (search) {
-    const pattern = buildSubstringPattern(search.text);
-    conditions.push('(title GLOB ? OR description GLOB ? OR tallyed_total = ?)');
-    parameters.push(pattern, pattern, search.amount);
+    const condition = buildSearchCondition(search);
+    conditions.push(condition.sql);
+    parameters.push(...condition.parameters);
   }
 
   const whereClause = conditions.length > 0 ? `WHERE ${conditions.join(' AND ')}` : '';
