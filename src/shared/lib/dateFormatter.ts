@@ -29,9 +29,13 @@ export function formatLocalDay(timestamp: string | Date): string {
 
 export function createDateFormatter({ languageTag, uses24HourClock }: DateLocale): DateFormatter {
   function createFormat(options: Intl.DateTimeFormatOptions): (timestamp: string) => string {
-    const format = new Intl.DateTimeFormat(languageTag, options);
-    // Some systems put U+202F before "pm", which Manrope lacks.
-    return (timestamp) => format.format(new Date(timestamp)).replaceAll('\u202f', ' ');
+    let format: Intl.DateTimeFormat | undefined;
+    return (timestamp) => {
+      // The constructor is slow, and most screens use few of the formats.
+      format ??= new Intl.DateTimeFormat(languageTag, options);
+      // Some systems put U+202F before "pm", which Manrope lacks.
+      return format.format(new Date(timestamp)).replaceAll('\u202f', ' ');
+    };
   }
 
   // Months are always named, so no locale can swap the day and the month.
