@@ -10,5 +10,6 @@ export {
 } from './model/draftSelectors';
 export { amountSchema, quantitySchema } from './model/draftSchema';
 export { hydrateDraft } from './model/hydrateDraft';
+export { useDeferredDraft } from './model/useDeferredDraft';
 export { useDraftPersistence } from './model/useDraftPersistence';
 export { draftActions, useDraftStore } from './model/useDraftStore';

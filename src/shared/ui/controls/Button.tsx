@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, type ViewStyle } from 'react-native';
 
 import { PressableScale } from './PressableScale';
@@ -50,7 +50,7 @@ interface ButtonProps {
   isBusy?: boolean;
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -90,4 +90,4 @@ export function Button({
       )}
     </PressableScale>
   );
-}
+});

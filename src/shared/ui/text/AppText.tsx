@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { type ColorName, MAX_FONT_SCALE, type TextSize, type TextWeight } from '../../theme';
@@ -10,7 +10,7 @@ export interface AppTextProps extends TextProps {
   color?: ColorName;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   size = 'body',
   weight = 'medium',
   color = 'foreground',
@@ -24,4 +24,4 @@ export function AppText({
       {...textProps}
     />
   );
-}
+});

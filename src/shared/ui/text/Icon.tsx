@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ColorName, useThemeColors } from '../../theme';
 
@@ -12,6 +12,10 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'foreground' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'foreground',
+}: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={useThemeColors()[color]} />;
-}
+});

@@ -1,8 +1,23 @@
 import { type ReactElement, useState } from 'react';
 
-import { selectCanClear, useDraftStore } from '~/entity/draft';
+import { selectCanClear, useDeferredDraft } from '~/entity/draft';
 import { useServices } from '~/shared/services';
 import { Button, ConfirmDialog, Logo, TabHeader } from '~/shared/ui';
+
+/** A separate component, so that the first digit of a count does not re-render the dialog. */
+function ClearButton({ onPress }: { onPress: () => void }): ReactElement {
+  const canClear = useDeferredDraft(selectCanClear);
+  return (
+    <Button
+      label="Clear"
+      icon="refresh-outline"
+      variant="secondary"
+      size="pill"
+      isDisabled={!canClear}
+      onPress={onPress}
+    />
+  );
+}
 
 interface CounterHeaderProps {
   onClear: () => void;
@@ -10,7 +25,6 @@ interface CounterHeaderProps {
 
 export function CounterHeader({ onClear }: CounterHeaderProps): ReactElement {
   const { keyboard } = useServices();
-  const canClear = useDraftStore(selectCanClear);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
   function requestClear(): void {
@@ -23,16 +37,7 @@ export function CounterHeader({ onClear }: CounterHeaderProps): ReactElement {
       <TabHeader
         title="Ginti"
         leading={<Logo size={30} />}
-        trailing={
-          <Button
-            label="Clear"
-            icon="refresh-outline"
-            variant="secondary"
-            size="pill"
-            isDisabled={!canClear}
-            onPress={requestClear}
-          />
-        }
+        trailing={<ClearButton onPress={requestClear} />}
       />
       <ConfirmDialog
         isVisible={isConfirmingClear}

@@ -2,12 +2,12 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { selectActiveCount, selectCanSave, useDraftStore } from '~/entity/draft';
+import { selectActiveCount, useDraftStore } from '~/entity/draft';
 import { calculateTally, getPanelAppearance } from '~/entity/tally';
 import type { ExclusiveAction } from '~/shared/lib';
 import type { Denomination, TypingPosition } from '~/shared/types';
-import { Button } from '~/shared/ui';
 
+import { SaveButton, ShareButton } from './CountButtons';
 import { TotalSummary } from './TotalSummary';
 import { TypingToolbar } from './TypingToolbar';
 
@@ -19,25 +19,14 @@ interface TotalBarProps {
   onSave: () => void;
 }
 
+/** The figures and the buttons subscribe to the draft, so a keystroke does not re-render the bar. */
 export function TotalBar(props: TotalBarProps): ReactElement {
   const { denominations, typingPosition, shareAction, onSave } = props;
-  // Only TotalSummary subscribes to the figures, so a keystroke does not re-render the buttons.
   const appearance = useDraftStore((state) =>
     getPanelAppearance(calculateTally(denominations, selectActiveCount(state)).tallyedTotal),
   );
-  const canSave = useDraftStore(selectCanSave);
   const isCompact = typingPosition !== null;
-
-  const saveButton = (
-    <Button
-      label="Save"
-      variant={canSave ? appearance.primaryButton : appearance.secondaryButton}
-      size={isCompact ? 'toolbar' : 'bar'}
-      layout={isCompact ? 'main' : 'half'}
-      isDisabled={!canSave}
-      onPress={onSave}
-    />
-  );
+  const saveButton = <SaveButton appearance={appearance} isCompact={isCompact} onPress={onSave} />;
 
   return (
     <View
@@ -61,16 +50,7 @@ export function TotalBar(props: TotalBarProps): ReactElement {
           />
         ) : (
           <>
-            <Button
-              label="Share Tally"
-              icon="share-social-outline"
-              variant={appearance.secondaryButton}
-              size="bar"
-              layout="half"
-              isDisabled={!canSave}
-              isBusy={shareAction.isRunning}
-              onPress={shareAction.run}
-            />
+            <ShareButton appearance={appearance} action={shareAction} />
             {saveButton}
           </>
         )}

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { selectActiveCount, useDraftStore } from '~/entity/draft';
 import { useSettings } from '~/entity/settings';
 import {
-  calculateTally,
   compareWithExpected,
   ExpectedRow,
   formatPieceCounts,
@@ -15,6 +13,26 @@ import { useScreenLayout } from '~/shared/theme';
 import type { Denomination, TypingPosition } from '~/shared/types';
 import { AmountText, AppText, SplitRow } from '~/shared/ui';
 
+import { LiveTally, LiveTallyProvider, useLiveTally } from './LiveTally';
+
+function TotalAnnouncer({ label }: { label: string }): null {
+  const tally = useLiveTally();
+  const comparison = compareWithExpected(tally);
+  const message = `${label} ${formatRupees(tally.tallyedTotal)}`;
+  useChangeAnnouncement(comparison ? `${message}. ${comparison.message}` : message);
+  return null;
+}
+
+function LiveComparison({ appearance }: { appearance: PanelAppearance }): ReactElement | null {
+  const comparison = compareWithExpected(useLiveTally());
+  if (!comparison) return null;
+  return (
+    <View className="mt-1.5">
+      <ExpectedRow comparison={comparison} panel={appearance} />
+    </View>
+  );
+}
+
 interface TotalSummaryProps {
   denominations: Denomination[];
   appearance: PanelAppearance;
@@ -23,61 +41,59 @@ interface TotalSummaryProps {
 
 export function TotalSummary(props: TotalSummaryProps): ReactElement {
   const { denominations, appearance, typingPosition } = props;
-  const tally = calculateTally(denominations, useDraftStore(selectActiveCount));
   const { labels } = useSettings();
   const { isShort } = useScreenLayout();
   const { textColor, mutedColor, amountColor } = appearance;
-  const amount = formatRupees(tally.tallyedTotal);
-  const comparison = compareWithExpected(tally);
   const isCompact = typingPosition !== null;
+  const amountSize = isCompact || isShort ? 'amount-compact' : 'amount';
   // On a short screen, the keyboard and a whole bar would cover the focused row.
   const hasDetails = !(isCompact && isShort);
   const isTypingAmount = isCompact && typingPosition.denomination === undefined;
 
-  useChangeAnnouncement(
-    `${labels.tallyed} ${amount}${comparison ? `. ${comparison.message}` : ''}`,
-  );
-
   return (
-    <View role="summary" accessible>
-      {hasDetails && (
+    <LiveTallyProvider denominations={denominations}>
+      <TotalAnnouncer label={labels.tallyed} />
+      <View role="summary" accessible>
+        {hasDetails && (
+          <SplitRow
+            leading={
+              <AppText size="small" color={mutedColor}>
+                <LiveTally>{formatPieceCounts}</LiveTally>
+              </AppText>
+            }>
+            <AppText size="small" color={mutedColor} className="text-right">
+              {labels.total}{' '}
+              <LiveTally>
+                {({ denomTotal }) => (
+                  <AmountText size="small" color={textColor}>
+                    {formatRupees(denomTotal)}
+                  </AmountText>
+                )}
+              </LiveTally>
+            </AppText>
+          </SplitRow>
+        )}
         <SplitRow
           leading={
-            <AppText size="small" color={mutedColor}>
-              {formatPieceCounts(tally)}
+            <AppText weight="bold" color={textColor}>
+              {labels.tallyed}
             </AppText>
           }>
-          <AppText size="small" color={mutedColor} className="text-right">
-            {labels.total}{' '}
-            <AmountText size="small" color={textColor}>
-              {formatRupees(tally.denomTotal)}
-            </AmountText>
-          </AppText>
+          <LiveTally>
+            {({ tallyedTotal }) => (
+              <AmountText size={amountSize} weight="extrabold" color={amountColor}>
+                {formatRupees(tallyedTotal)}
+              </AmountText>
+            )}
+          </LiveTally>
         </SplitRow>
-      )}
-      <SplitRow
-        leading={
-          <AppText weight="bold" color={textColor}>
-            {labels.tallyed}
+        {hasDetails && (
+          <AppText size="caption" color={mutedColor} className="text-right">
+            <LiveTally>{({ amountWords }) => amountWords}</LiveTally>
           </AppText>
-        }>
-        <AmountText
-          size={isCompact || isShort ? 'amount-compact' : 'amount'}
-          weight="extrabold"
-          color={amountColor}>
-          {amount}
-        </AmountText>
-      </SplitRow>
-      {hasDetails && (
-        <AppText size="caption" color={mutedColor} className="text-right">
-          {tally.amountWords}
-        </AppText>
-      )}
-      {(hasDetails || isTypingAmount) && comparison && (
-        <View className="mt-1.5">
-          <ExpectedRow comparison={comparison} panel={appearance} />
-        </View>
-      )}
-    </View>
+        )}
+        {(hasDetails || isTypingAmount) && <LiveComparison appearance={appearance} />}
+      </View>
+    </LiveTallyProvider>
   );
 }

@@ -19,7 +19,9 @@ interface PacketButtonProps {
 
 function PacketButton({ denominationId, variant }: PacketButtonProps): ReactElement {
   const { haptics } = useServices();
-  const quantity = useDraftStore((state) => selectQuantity(state, denominationId));
+  const isDisabled = useDraftStore(
+    (state) => selectQuantity(state, denominationId) + PACKET_SIZE > MAX_QUANTITY,
+  );
 
   return (
     <Button
@@ -27,7 +29,7 @@ function PacketButton({ denominationId, variant }: PacketButtonProps): ReactElem
       variant={variant}
       size="toolbar"
       layout="grow"
-      isDisabled={quantity + PACKET_SIZE > MAX_QUANTITY}
+      isDisabled={isDisabled}
       onPress={() => {
         if (draftActions.addToQuantity(denominationId, PACKET_SIZE)) haptics.playTick();
       }}
