@@ -13,6 +13,17 @@ input {
   min-width: 0;
 }
 
+/* Yoga lays out only the Counter row that changed. In a flex column, Chromium lays out every row. */
+div:has(> .rounded-card input[inputmode='numeric']) {
+  display: block;
+}
+
+/* A phone redraws only the views that changed. Chromium also processes the rows far off screen. */
+.rounded-card:nth-child(n + 18):has(input[inputmode='numeric']) {
+  content-visibility: auto;
+  contain-intrinsic-height: auto 44px;
+}
+
 ::selection {
   background: color-mix(in srgb, var(--color-primary) 30%, transparent);
 }
