@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import {
   getField,
@@ -8,6 +8,7 @@ import {
   openTab,
   pickBackup,
   pressButton,
+  saveCount,
   waitForText,
 } from './actions';
 
@@ -224,6 +225,21 @@ export const SCREEN_STATES: ScreenState[] = [
       press('Copy'),
     ],
     readyText: 'Copied',
+  },
+  {
+    name: 'entry-small-notes',
+    steps: [
+      DENOMINATIONS,
+      toggleSwitch('₹20 note'),
+      press('Back'),
+      goToTab('Counter'),
+      fill('₹20 note quantity', '9'),
+      fill('₹20 coin quantity', '4'),
+      (page) => saveCount(page, { Title: 'Change box' }),
+      (page) => expect(page.getByText('Saved to History')).not.toBeInViewport(),
+      goToEntry('Change box'),
+    ],
+    readyText: 'Breakdown',
   },
   {
     name: 'entry-largest',
