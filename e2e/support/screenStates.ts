@@ -68,6 +68,14 @@ const DENOMINATIONS = goToSetting('Denominations');
 const MORNING_SHIFT = goToEntry('Morning shift');
 const PICK_BACKUP = pickFile('test/fixtures/backup-v1.json');
 
+const COUNT_SMALL_NOTES = [
+  DENOMINATIONS,
+  toggleSwitch('₹20 note'),
+  press('Back'),
+  goToTab('Counter'),
+  fill('₹20 note quantity', '9'),
+];
+
 export const SCREEN_STATES: ScreenState[] = [
   { name: 'splash', scenario: 'pending:database.open', readyText: 'Opening Ginti' },
   { name: 'splash-error', scenario: 'fail:database.open', readyText: 'Could not open' },
@@ -114,14 +122,7 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: 'counter-small-notes',
     scenario: 'keyboard',
-    steps: [
-      DENOMINATIONS,
-      toggleSwitch('₹20 note'),
-      press('Back'),
-      goToTab('Counter'),
-      fill('₹20 note quantity', '9'),
-      scrollToText('₹50'),
-    ],
+    steps: [...COUNT_SMALL_NOTES, scrollToText('₹50')],
     readyText: 'Next ₹20 coin',
   },
   { name: 'counter-no-rows', scenario: 'no-rows', readyText: 'No denominations active' },
@@ -229,11 +230,7 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: 'entry-small-notes',
     steps: [
-      DENOMINATIONS,
-      toggleSwitch('₹20 note'),
-      press('Back'),
-      goToTab('Counter'),
-      fill('₹20 note quantity', '9'),
+      ...COUNT_SMALL_NOTES,
       fill('₹20 coin quantity', '4'),
       (page) => saveCount(page, { Title: 'Change box' }),
       (page) => expect(page.getByText('Saved to History')).not.toBeInViewport(),

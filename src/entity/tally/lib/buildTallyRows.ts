@@ -1,5 +1,5 @@
 import { formatFaceValue, formatRupees, getFaceId, groupDigits, MINUS_SIGN } from '~/shared/lib';
-import type { DenominationKind, Labels, NamedFace, Tally } from '~/shared/types';
+import type { DenominationKind, Labels, NamedFace, Tally, TallyLine } from '~/shared/types';
 
 import { compareWithExpected, type ExpectedComparison } from './compareWithExpected';
 import { getKindSuffix } from './getKindSuffix';
@@ -40,6 +40,20 @@ export interface TallyRows {
 }
 
 export function buildTallyRows(tally: Tally, labels: Labels): TallyRows {
+  function buildLineRow(line: TallyLine): LineRow {
+    const kindSuffix = getKindSuffix(line, tally.lines);
+    return {
+      id: getFaceId(line),
+      value: line.value,
+      kind: line.kind,
+      name: line.name,
+      hasBothKinds: kindSuffix !== '',
+      label: formatFaceValue(line.value) + kindSuffix,
+      quantity: groupDigits(line.quantity),
+      amount: formatRupees(line.rowTotal),
+    };
+  }
+
   function buildSubtotal(kind: DenominationKind, label: string, quantity: number): QuantityRow {
     const amount = sumLines(tally.lines, kind, 'rowTotal');
     return { kind, label, quantity: groupDigits(quantity), amount: formatRupees(amount) };
@@ -50,16 +64,7 @@ export function buildTallyRows(tally: Tally, labels: Labels): TallyRows {
   }
 
   return {
-    lines: tally.lines.map((line) => ({
-      id: getFaceId(line),
-      value: line.value,
-      kind: line.kind,
-      name: line.name,
-      hasBothKinds: getKindSuffix(line, tally.lines) !== '',
-      label: formatFaceValue(line.value) + getKindSuffix(line, tally.lines),
-      quantity: groupDigits(line.quantity),
-      amount: formatRupees(line.rowTotal),
-    })),
+    lines: tally.lines.map(buildLineRow),
     subtotals: [
       buildSubtotal('note', 'Notes', tally.notesCount),
       buildSubtotal('coin', 'Coins', tally.coinsCount),

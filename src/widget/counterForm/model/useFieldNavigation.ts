@@ -44,19 +44,19 @@ export function useFieldNavigation(
     });
   }, [keyboard, inputsById, currentFieldId]);
 
-  const registry = useMemo<FieldRegistry>(
-    () => ({
+  const registry = useMemo<FieldRegistry>(() => {
+    const focusField = (fieldId: string): void => inputsById.get(fieldId)?.focus();
+    return {
       register: (fieldId, input) => void inputsById.set(fieldId, input),
-      focusField: (fieldId) => inputsById.get(fieldId)?.focus(),
+      focusField,
       onFocus: setCurrentFieldId,
       onSubmit: (fieldId) => {
         const nextDenomination = findNextDenomination(denominations, fieldId);
-        if (nextDenomination) inputsById.get(nextDenomination.id)?.focus();
+        if (nextDenomination) focusField(nextDenomination.id);
         else onComplete();
       },
-    }),
-    [denominations, inputsById, onComplete],
-  );
+    };
+  }, [denominations, inputsById, onComplete]);
 
   if (!isKeyboardVisible || currentFieldId === null) {
     return { registry, typingPosition: null };
