@@ -18,7 +18,10 @@ div:has(> .rounded-card input[inputmode='numeric']) {
   display: block;
 }
 
-/* A phone redraws only the views that changed. Chromium also processes the rows far off screen. */
+/*
+ * A phone redraws only the views that changed. Chromium also processes the rows far off screen.
+ * The default Counter has 17 rows and headers, which this rule would only make slower.
+ */
 .rounded-card:nth-child(n + 18):has(input[inputmode='numeric']) {
   content-visibility: auto;
   contain-intrinsic-height: auto 44px;

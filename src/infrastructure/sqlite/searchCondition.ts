@@ -2,7 +2,7 @@ import type { EntrySearch } from '~/shared/types';
 
 import type { SqlQuery } from './connection';
 
-/** GLOB decides, because LIKE folds ASCII only. LIKE runs first, because it is much faster. */
+/** LIKE is a fast prefilter. It folds only ASCII case, so GLOB performs the exact match. */
 const SEARCH_SQL = `(
   (title LIKE ? AND title GLOB ?)
   OR (description LIKE ? AND description GLOB ?)

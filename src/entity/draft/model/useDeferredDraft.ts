@@ -3,7 +3,7 @@ import { useDeferredValue } from 'react';
 import type { DraftState } from './draftSelectors';
 import { useDraftStore } from './useDraftStore';
 
-/** Selects a value that updates after the figures of a keystroke have rendered. */
+/** Returns the result of `selector` in a deferred render. Only memoized children skip the urgent one. */
 export function useDeferredDraft<Value>(selector: (state: DraftState) => Value): Value {
   return useDeferredValue(useDraftStore(selector));
 }
